@@ -1,0 +1,46 @@
+import { OperatorError } from "../operator-error";
+
+const MAX_LISTED_PROBLEMS = 50;
+
+export interface Problem {
+  fileName: string;
+  rowNumber?: number;
+  column?: string;
+  cause: string;
+}
+
+function formatProblem({ fileName, rowNumber, column, cause }: Problem): string {
+  const location = [fileName, rowNumber && `row ${rowNumber}`, column && `column ${column}`];
+  return `${location.filter(Boolean).join(", ")}: ${cause}`;
+}
+
+export class ImportError extends OperatorError {
+  constructor(
+    readonly problems: Problem[],
+    problemCount = problems.length,
+  ) {
+    const unlistedCount = problemCount - problems.length;
+    const lines = problems.map(formatProblem);
+    if (unlistedCount > 0) lines.push(`…and ${unlistedCount} more.`);
+    super([...lines, "Nothing was imported."].join("\n"));
+  }
+}
+
+/** Counts every problem and keeps the first few, so a file of bad rows costs no memory. */
+export class ProblemList {
+  private readonly problems: Problem[] = [];
+  private problemCount = 0;
+
+  addProblem(problem: Problem): void {
+    this.problemCount++;
+    if (this.problems.length < MAX_LISTED_PROBLEMS) this.problems.push(problem);
+  }
+
+  isEmpty(): boolean {
+    return this.problemCount === 0;
+  }
+
+  assertEmpty(): void {
+    if (!this.isEmpty()) throw new ImportError(this.problems, this.problemCount);
+  }
+}

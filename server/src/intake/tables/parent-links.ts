@@ -1,0 +1,23 @@
+import { assertSameSchool } from "../validate/roster";
+import { defineTable } from "./table-definition";
+
+export const parentLinksTable = defineTable({
+  stagedColumns: { parent_id: "uuid", student_id: "uuid", school_id: "uuid", active: "boolean" },
+  validateRow(row, { roster }) {
+    const parent = roster.readPerson(row, "parent_id", ["parent"]);
+    const student = roster.readPerson(row, "student_id", ["student"]);
+    assertSameSchool(parent, student, "student_id");
+    return {
+      parent_id: parent.id,
+      student_id: student.id,
+      school_id: student.schoolId,
+      active: true,
+    };
+  },
+  merge: {
+    target: "parent_links",
+    keyColumns: ["parent_id", "student_id"],
+    valueColumns: ["school_id", "active"],
+  },
+  leavers: { groupExpression: "'parent link'", removal: "deactivate" },
+});
