@@ -1,0 +1,17 @@
+import { Command } from "commander";
+
+import { exitWithError } from "../operator-error";
+import { addImportCommands } from "./import.commands";
+import { addMigrateCommands } from "./migrate.commands";
+import { addOccupationCommands } from "./occupation.commands";
+import { addPlatformCommands } from "./platform.commands";
+import { addPrivacyCommands } from "./privacy.commands";
+
+const program = new Command("admin").description("Waymark's operator commands");
+addMigrateCommands(program);
+addImportCommands(program);
+addOccupationCommands(program);
+addPlatformCommands(program);
+addPrivacyCommands(program);
+
+program.parseAsync().catch(exitWithError);

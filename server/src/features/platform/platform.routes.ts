@@ -1,0 +1,8 @@
+import type { Route } from "../../http/route";
+import type { Dependencies } from "../../dependencies";
+
+export function createPlatformRoutes(
+  _dependencies: Pick<Dependencies, "ownerDb" | "hasher">,
+): Route[] {
+  return [];
+}

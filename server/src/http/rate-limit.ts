@@ -1,0 +1,43 @@
+import { RateLimiterPostgres } from "rate-limiter-flexible";
+
+import type { OwnerDb } from "../db/connect";
+
+export interface WindowUsage {
+  count: number;
+  retryAfterSeconds: number;
+}
+
+/** Counts events per key in a fixed window, across servers and outside any request's transaction. */
+export interface RateCounter {
+  incrementCount: (key: string) => Promise<WindowUsage>;
+  getCount: (key: string) => Promise<WindowUsage>;
+}
+
+export type RateCounterFactory = (name: string, windowSeconds: number) => RateCounter;
+
+function toUsage(result: { consumedPoints: number; msBeforeNext: number } | null): WindowUsage {
+  return {
+    count: result?.consumedPoints ?? 0,
+    retryAfterSeconds: Math.ceil((result?.msBeforeNext ?? 0) / 1000),
+  };
+}
+
+export function createRateCounterFactory(ownerDb: OwnerDb): RateCounterFactory {
+  return (name, windowSeconds) => {
+    const store = new RateLimiterPostgres({
+      storeClient: ownerDb.$client,
+      storeType: "pool",
+      tableName: "rate_limits",
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      duration: windowSeconds,
+      // Callers compare the count with their own limits.
+      points: Number.MAX_SAFE_INTEGER,
+    });
+    return {
+      incrementCount: async (key) => toUsage(await store.penalty(key)),
+      getCount: async (key) => toUsage(await store.get(key)),
+    };
+  };
+}

@@ -1,0 +1,86 @@
+import type { Role } from "@waymark/contract/common";
+import type { Endpoint, ParsedRequestOf, ResponseOf } from "@waymark/contract/endpoint";
+import type { Locale } from "@waymark/contract/locale";
+import type { Request } from "express";
+
+import type { Actor } from "../db/scope";
+import { parseRequest } from "./request";
+
+/** A response before `JSON.stringify`, which turns each `Date` into the contract's string. */
+export type Unserialised<Value> = Value extends string
+  ? string extends Value
+    ? string | Date
+    : Value
+  : Value extends object
+    ? { [Key in keyof Value]: Unserialised<Value[Key]> }
+    : Value;
+
+/** Opens a scope for the request's session, after checking the session and the role. */
+export type ScopeRunner = <Result>(
+  operation: (actor: Actor) => Result | Promise<Result>,
+) => Promise<Result>;
+
+export interface RouteContext {
+  request: Request;
+  now: Date;
+  runInScope: ScopeRunner;
+}
+
+export interface Route {
+  endpoint: Endpoint;
+  handleRequest: (context: RouteContext) => unknown;
+}
+
+type Handler<E extends Endpoint, Extra = unknown> = (
+  input: ParsedRequestOf<E> & { locale: Locale; now: Date } & Extra,
+) => Unserialised<ResponseOf<E>> | Promise<Unserialised<ResponseOf<E>>>;
+
+type SessionEndpoint = Endpoint & { access: readonly Role[] };
+
+/** The usual route: the whole handler is one transaction as the signed-in user. */
+export function defineRoute<E extends SessionEndpoint>(
+  endpoint: E,
+  handler: Handler<E, { actor: Actor }>,
+): Route {
+  return {
+    endpoint,
+    handleRequest: ({ request, now, runInScope }) =>
+      runInScope((actor) => handler({ ...parseRequest(endpoint, request), now, actor })),
+  };
+}
+
+/** For a handler that waits on something slow: it holds a connection only inside `runInScope`. */
+export function defineUnscopedRoute<E extends SessionEndpoint>(
+  endpoint: E,
+  handler: Handler<E, { actor: Actor; runInScope: ScopeRunner }>,
+): Route {
+  return {
+    endpoint,
+    handleRequest: async ({ request, now, runInScope }) => {
+      const actor = await runInScope((scopeActor) => scopeActor);
+      return handler({ ...parseRequest(endpoint, request), now, actor, runInScope });
+    },
+  };
+}
+
+export function definePublicRoute<E extends Endpoint & { access: "public" }>(
+  endpoint: E,
+  handler: Handler<E, { sourceAddress: string }>,
+): Route {
+  return {
+    endpoint,
+    handleRequest: ({ request, now }) =>
+      handler({ ...parseRequest(endpoint, request), now, sourceAddress: request.ip ?? "" }),
+  };
+}
+
+/** The router checks `PLATFORM_API_KEY` before it reads the body. */
+export function definePlatformRoute<E extends Endpoint & { access: "platform" }>(
+  endpoint: E,
+  handler: Handler<E>,
+): Route {
+  return {
+    endpoint,
+    handleRequest: ({ request, now }) => handler({ ...parseRequest(endpoint, request), now }),
+  };
+}
