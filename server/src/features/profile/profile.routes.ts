@@ -1,3 +1,35 @@
-import type { Route } from "../../http/route";
+import { isStaffRole } from "@waymark/contract/common";
+import { profileEndpoints } from "@waymark/contract/profile";
 
-export const profileRoutes: Route[] = [];
+import { defineRoute } from "../../http/route";
+import { logRecordOpened } from "../audit/audit.queries";
+import { listLatestReports } from "../reports/reports.queries";
+import { listResults } from "../students/results.queries";
+import { listRiskHistory } from "../students/risk.queries";
+import { requireStudent } from "../students/students.queries";
+import { getCareersSection } from "./sections/careers";
+import { getCasesSection } from "./sections/cases";
+import { getFamilySection } from "./sections/family";
+import { getPlansSection } from "./sections/plans";
+import { getRequestsSection } from "./sections/requests";
+
+export const profileRoutes = [
+  defineRoute(profileEndpoints.getProfile, async ({ actor, params: { id }, now }) => {
+    const student = await requireStudent(id);
+    const isStaff = isStaffRole(actor.role);
+    const isCounsellor = actor.role === "counsellor";
+    const [risk, results, latestReports, plans, requests, cases, family, careers] =
+      await Promise.all([
+        listRiskHistory(id),
+        listResults(id),
+        listLatestReports(actor, id),
+        isStaff ? getPlansSection(actor, id) : null,
+        isStaff ? getRequestsSection(actor, id) : null,
+        isCounsellor ? getCasesSection(actor, id) : null,
+        isCounsellor ? getFamilySection(actor, id) : null,
+        isCounsellor ? getCareersSection(actor, id) : null,
+        isStaff ? logRecordOpened(actor, "profile_opened", id, now) : null,
+      ]);
+    return { ...student, risk, results, latestReports, plans, requests, cases, family, careers };
+  }),
+];

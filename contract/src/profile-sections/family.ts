@@ -1,0 +1,4 @@
+import * as z from "zod";
+
+export const familySectionSchema = z.object({});
+export type FamilySectionData = z.infer<typeof familySectionSchema>;
