@@ -30,6 +30,12 @@ export default defineConfig(
     files: ["**/*.{ts,tsx}"],
     ignores: TEST_FILES,
     extends: [typescript.configs.recommendedTypeCheckedOnly],
+    rules: {
+      "@typescript-eslint/no-misused-promises": [
+        "error",
+        { checksVoidReturn: { attributes: false } },
+      ],
+    },
     languageOptions: {
       parserOptions: { project: ["tsconfig.json", "server/tsconfig.json", "dev/tsconfig.json"] },
     },

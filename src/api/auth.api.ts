@@ -1,0 +1,5 @@
+import { authEndpoints } from "@waymark/contract/auth";
+
+import { bindEndpoints } from "./client";
+
+export const authApi = bindEndpoints(authEndpoints);

@@ -1,0 +1,5 @@
+import { classEndpoints } from "@waymark/contract/classes";
+
+import { bindEndpoints } from "./client";
+
+export const classesApi = bindEndpoints(classEndpoints);

@@ -1,0 +1,21 @@
+import * as LocalAuthentication from "expo-local-authentication";
+
+import type { Biometrics } from "./ports";
+
+export const expoBiometrics: Biometrics = {
+  async getAvailability() {
+    if (!(await LocalAuthentication.hasHardwareAsync())) return "noHardware";
+    return (await LocalAuthentication.isEnrolledAsync()) ? "available" : "notEnrolled";
+  },
+
+  async promptUser(labels) {
+    // Families often share a phone's passcode, so the fallback is Waymark's own sign-in.
+    const result = await LocalAuthentication.authenticateAsync({
+      ...labels,
+      disableDeviceFallback: true,
+      fallbackLabel: "",
+    });
+    if (result.success) return "success";
+    return result.error === "not_available" ? "denied" : "failed";
+  },
+};

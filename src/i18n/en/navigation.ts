@@ -1,0 +1,22 @@
+export const navigation = {
+  tabs: {
+    results: "Results",
+    risk: "Risk",
+    sel: "SEL",
+    tasks: "Tasks",
+    careers: "Careers",
+    children: "Children",
+    alerts: "Alerts",
+    surveys: "Surveys",
+    today: "Today",
+    classes: "Classes",
+    plans: "Plans",
+    seating: "Seating",
+    cases: "Cases",
+  },
+  tabWithBadge: "{{title}}, {{badgeCount}} waiting",
+  notFoundTitle: "There is no such page.",
+  notFoundText: "The link may be old. Go back to carry on.",
+  crashTitle: "Something went wrong",
+  crashText: "This screen couldn’t be shown. What you had saved is safe.",
+};

@@ -1,0 +1,27 @@
+import type { biometrics as english } from "../en/biometrics";
+
+export const biometrics: typeof english = {
+  prompt: "Waymark’ın kilidini açın",
+  welcomeBack: "Tekrar hoş geldiniz",
+  lockedTitle: "Waymark kilitli",
+  lockedText: "Açmak için yüzünüzü ya da parmak izinizi kullanın.",
+  useCode: "Gizlilik kodumu kullan",
+  tryAgain: "Biyometriyi yeniden dene",
+  offerTitle: "Biyometrik giriş açılsın mı?",
+  offerText:
+    "Waymark açılırken ve beş dakika uzak kaldığınızda yüzünüzü ya da parmak izinizi ister.",
+  sharedPhoneWarning: "Bu telefonda yüzü ya da parmak izi kayıtlı olan herkes kilidi açabilir.",
+  turnOn: "Aç",
+  notNow: "Şimdi değil",
+  setting: "Biyometrik giriş",
+  availability: {
+    available: "Kilidi yüzünüzle ya da parmak izinizle açın.",
+    notEnrolled: "Önce telefon ayarlarından yüz ya da parmak izi ekleyin.",
+    denied: "Waymark’ın biyometri izni yok. Telefon ayarlarından izin verin.",
+  },
+  results: {
+    success: "Biyometrik giriş açıldı.",
+    failed: "Tanınamadı; biyometrik giriş kapalı kaldı.",
+    denied: "İzin verilmediği için biyometrik giriş kapalı.",
+  },
+};

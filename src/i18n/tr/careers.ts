@@ -1,0 +1,3 @@
+import type { careers as english } from "../en/careers";
+
+export const careers: typeof english = {};

@@ -1,0 +1,3 @@
+import type { meetingLog as english } from "../en/meeting-log";
+
+export const meetingLog: typeof english = {};

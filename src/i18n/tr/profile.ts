@@ -1,0 +1,11 @@
+import type { profile as english } from "../en/profile";
+
+export const profile: typeof english = {
+  grade: "{{level}}. sınıf",
+  tabs: {
+    overview: "Genel",
+    support: "Destek",
+    family: "Aile",
+    careers: "Meslekler",
+  },
+};

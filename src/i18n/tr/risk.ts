@@ -1,0 +1,45 @@
+import type { risk as english } from "../en/risk";
+
+export const risk: typeof english = {
+  title: "Akademik risk endeksi",
+  bands: {
+    low: "Düşük",
+    medium: "Orta",
+    high: "Yüksek",
+  },
+  noIndex: "Endeks yok",
+  inputs: {
+    attendance: "Devam",
+    gradeAvg: "Notlar",
+    selAvg: "SDÖ",
+  },
+  inputsTitle: "Neye göre hesaplanır?",
+  asOf: "{{date}} itibarıyla. Düşük olması iyidir.",
+  sameSince: "{{date}} tarihinden beri aynı. Düşük olması iyidir.",
+  downSince: "{{date}} tarihinden beri {{points}} düştü. Düşük olması iyidir.",
+  upSince: "{{date}} tarihinden beri {{points}} arttı. Düşük olması iyidir.",
+  missing: "Henüz hesaplanamıyor. Eksik: {{names}}.",
+  chart: "Zaman içinde risk endeksi. {{points}}",
+  under: "{{limit}} altında",
+  underPassMark: "Geçme notunun altında",
+  fellBy: "{{points}} düştü",
+  inputFell: "{{name}} {{points}} düştü",
+  noFlag: "Uyarı yok",
+  notReceived: "Henüz gelmedi",
+  nextStep: "Sıradaki adımın",
+  steps: {
+    attendance: "Bir haftayı hiç ders kaçırmadan tamamlamayı hedefle.",
+    gradeAvg: "Bir ders seç ve öğretmenine nereden başlayabileceğini sor.",
+    recentFall:
+      "Son zamanlarda bir düşüş var; bu herkesin başına gelir. Neyin değiştiğini bir öğretmenine ya da rehber öğretmene anlat.",
+    selAvg: "SDÖ sekmesinden bir beceri seç ve önerisini bu hafta dene.",
+    talk: "Rehber öğretmenle kısa bir konuşma, üzerinde çalışacağın bir şey seçmene yardım eder.",
+    keepGoing: "Alışkanlıkların işe yarıyor. Böyle devam et ve kendine yeni bir hedef koy.",
+  },
+  attendanceGain_one: "Devamın %90 olursa endeksin yaklaşık 1 puan düşer.",
+  attendanceGain_other: "Devamın %90 olursa endeksin yaklaşık {{count}} puan düşer.",
+  gradeGain_one: "Geçme notuna ulaşırsan endeksin yaklaşık 1 puan düşer.",
+  gradeGain_other: "Geçme notuna ulaşırsan endeksin yaklaşık {{count}} puan düşer.",
+  emptyTitle: "Henüz risk endeksi yok.",
+  emptyText: "Akademik risk endeksi, okul devam ve not bilgilerini gönderdiğinde görünür.",
+};

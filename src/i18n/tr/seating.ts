@@ -1,0 +1,3 @@
+import type { seating as english } from "../en/seating";
+
+export const seating: typeof english = {};
