@@ -1,14 +1,25 @@
-const shared = { setupFiles: ["<rootDir>/test-utils/seed-properties.ts"] };
+const expoPreset = require("jest-expo/jest-preset");
+
+const seedProperties = "<rootDir>/test-utils/seed-properties.ts";
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
-      ...shared,
       displayName: "server",
       roots: ["<rootDir>/server", "<rootDir>/contract"],
       testMatch: ["**/*.test.ts"],
       transform: { "\\.ts$": "@swc/jest" },
+      setupFiles: [seedProperties],
+    },
+    {
+      displayName: "app",
+      preset: "jest-expo",
+      roots: ["<rootDir>/__tests__", "<rootDir>/src"],
+      testMatch: ["**/*.test.{ts,tsx}"],
+      resolver: "react-native-worklets/jest/resolver.js",
+      transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
+      setupFiles: [seedProperties, "<rootDir>/test-utils/native-modules.ts"],
     },
   ],
 };

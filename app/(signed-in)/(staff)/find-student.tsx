@@ -1,0 +1,1 @@
+export { StudentSearchScreen as default } from "../../../src/components/students/StudentSearchScreen";

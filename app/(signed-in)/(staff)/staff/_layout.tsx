@@ -1,0 +1,5 @@
+import { RoleTabs } from "../../../../src/components/navigation/RoleTabs";
+
+export default function StaffTabs() {
+  return <RoleTabs names={["today", "classes", "plans", "seating", "cases"]} />;
+}

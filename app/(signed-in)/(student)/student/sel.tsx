@@ -1,0 +1,1 @@
+export { SelScreen as default } from "../../../../src/components/results/SelScreen";

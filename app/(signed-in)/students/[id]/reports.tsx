@@ -1,0 +1,1 @@
+export { ReportListScreen as default } from "../../../../src/components/reports/ReportListScreen";

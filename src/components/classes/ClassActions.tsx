@@ -1,0 +1,3 @@
+export function ClassActions(_props: { classId: string; className: string }) {
+  return null;
+}

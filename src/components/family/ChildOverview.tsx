@@ -1,0 +1,46 @@
+import type { ChildSummary } from "@waymark/contract/family";
+import { useTranslation } from "react-i18next";
+
+import { getFirstName } from "../../utils/names";
+import { openStudentScreen } from "../../utils/navigation";
+import { LatestReports } from "../reports/LatestReports";
+import { AskToMeetRow } from "../requests/AskToMeetRow";
+import { ResultsVisibility } from "../results/ResultsVisibility";
+import { RiskCard } from "../risk/RiskCard";
+import { IconTile } from "../ui/IconTile";
+import { Row } from "../ui/Row";
+import { RowGroup } from "../ui/RowGroup";
+import { SectionHeader } from "../ui/SectionHeader";
+
+const DETAIL_LINKS = [
+  { screen: "results", icon: "stats-chart", tone: "primary" },
+  { screen: "risk", icon: "pulse", tone: "warning" },
+  { screen: "sel", icon: "heart", tone: "success" },
+] as const;
+
+export function ChildOverview({ child }: { child: ChildSummary }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <RiskCard history={child.recentRisk} hasChart={false} />
+      <LatestReports
+        studentId={child.id}
+        studentName={child.displayName}
+        reports={child.latestReports}
+      />
+      <SectionHeader title={t("family.moreAbout", { name: getFirstName(child.displayName) })} />
+      <RowGroup>
+        {DETAIL_LINKS.map(({ screen, icon, tone }) => (
+          <Row
+            key={screen}
+            title={t(`family.links.${screen}`)}
+            leading={<IconTile icon={icon} tone={tone} />}
+            onPress={() => openStudentScreen(screen, child.id, child.displayName)}
+          />
+        ))}
+        <AskToMeetRow studentId={child.id} />
+      </RowGroup>
+      <ResultsVisibility />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function AskToMeetRow(_props: { studentId: string }) {
+  return null;
+}

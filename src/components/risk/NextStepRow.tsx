@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+
+import { useMe } from "../../hooks/me.hooks";
+import { IconTile } from "../ui/IconTile";
+import { Row } from "../ui/Row";
+import { chooseNextStep } from "./next-step";
+import type { CurrentRisk } from "./useCurrentRisk";
+
+export function NextStepRow({ risk }: { risk: CurrentRisk }) {
+  const { t } = useTranslation();
+  const { kind, indexGain } = chooseNextStep(
+    risk.current,
+    risk.flags,
+    useMe().school.passMarkPercent,
+  );
+  const gainText = indexGain
+    ? ` ${t(kind === "attendance" ? "risk.attendanceGain" : "risk.gradeGain", { count: indexGain })}`
+    : "";
+  return (
+    <Row
+      title={t("risk.nextStep")}
+      subtitle={t(`risk.steps.${kind}`) + gainText}
+      leading={<IconTile icon="trending-up" tone="success" />}
+    />
+  );
+}
