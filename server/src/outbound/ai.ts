@@ -1,16 +1,15 @@
+import type { AiPayload } from "@waymark/contract/ai";
 import type { Locale } from "@waymark/contract/locale";
 import axios from "axios";
 
 const AI_TIMEOUT_MS = 20_000;
 const MAX_REPLY_BYTES = 256 * 1024;
 
+export type AiPath = "/plans/suggestions" | "/seating/suggest";
+
 export interface AiClient {
   /** Resolves to the service's reply, which is untrusted and unchecked. */
-  postPayload: (
-    path: "/plans/suggestions" | "/seating/suggest",
-    payload: object,
-    locale: Locale,
-  ) => Promise<unknown>;
+  postPayload: (path: AiPath, payload: AiPayload, locale: Locale) => Promise<unknown>;
 }
 
 export function createAiClient(

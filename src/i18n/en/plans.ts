@@ -1,1 +1,99 @@
-export const plans = {};
+export const plans = {
+  plan: "Support plan",
+  sectionTitle: "Support plans",
+  newPlan: "New plan",
+  search: "Search plans",
+  show: "Show",
+  filters: { mine: "My plans", active: "All active", ended: "Ended" },
+  emptyTitles: {
+    mine: "You have no active plans.",
+    active: "No active plans.",
+    ended: "No ended plans.",
+  },
+  emptyText:
+    "A support plan sets a goal for one student, what you will try, and when to review it.",
+  noStudentPlans: "No support plans yet.",
+  pills: { due: "Due {{day}}", upcoming: "Review {{day}}", ended: "Ended {{day}}" },
+  byYou: "Your plan",
+  byAuthor: "By {{name}}",
+  startedOn: "Started {{date}}",
+  visibility:
+    "This student’s teachers and the counsellors can read this. The student and their parents can’t.",
+  hasPlan: "Has a plan",
+  reviewOn: "Plan review on {{date}}",
+  noClassPlansTitle: "Nobody here has a plan.",
+  noClassPlansText: "Start one from the Support tab of a student’s profile.",
+
+  goals: "Goals",
+  goalsPlaceholder: "What should be different, and by when?",
+  interventions: "Interventions",
+  noInterventions: "No interventions yet.",
+  reviewDate: "Review date",
+  sources: {
+    manual: { author: "Added by you", colleague: "Added by the author" },
+    editedAi: {
+      author: "AI suggestion, edited by you",
+      colleague: "AI suggestion, edited by the author",
+    },
+  },
+  editPlan: "Edit plan",
+  savePlan: "Save plan",
+  saved: "Plan saved.",
+  deletePlan: "Delete plan",
+  deleteTitle: "Delete this plan?",
+  deleteText: "Its goals, interventions and reviews will be deleted for everyone.",
+  deleted: "Plan deleted.",
+
+  intervention: {
+    addOwn: "Add my own",
+    addTitle: "New intervention",
+    editTitle: "Edit intervention",
+    editLabel: "Edit: {{text}}",
+    text: "What will be done",
+    done: "Done",
+    remove: "Remove",
+    limitReached: "A plan holds up to {{limit}} interventions. Remove one to add another.",
+  },
+
+  suggestions: {
+    ask: "Ask the AI",
+    accept: "Accept",
+    dismiss: "Dismiss",
+    editTitle: "Edit suggestion",
+    received: "The AI’s suggestions are ready.",
+    nothingNew: "The AI suggested nothing that isn’t already in this plan.",
+    unacceptedNote: "Only the suggestions you accept are saved.",
+    failureText: "What you wrote is still here. Add your own interventions, or use the library.",
+  },
+
+  progress: {
+    title: "Since the plan began",
+    index: "Risk index",
+    up: "Up from {{value}}",
+    down: "Down from {{value}}",
+    unchanged: "No change",
+    compared:
+      "The figures of {{latestDate}}, against those of {{baselineDate}}. A lower index is better.",
+    baselineOnly:
+      "The starting figures, of {{baselineDate}}. The school has sent no newer ones yet.",
+    noFigures: "The school hasn’t sent attendance or grades for this student yet.",
+  },
+
+  review: {
+    title: "Plan review",
+    history: "Reviews",
+    start: "Review plan",
+    restart: "Review and restart",
+    outcome: "Outcome",
+    outcomes: { met: "Goals met", improving: "Improving", unchanged: "No change", worse: "Worse" },
+    note: "Note (optional)",
+    nextStep: "What happens next?",
+    continuePlan: "Continue",
+    endPlan: "End the plan",
+    nextDate: "Next review date",
+    nextOn: "Next review set for {{date}}",
+    planEnded: "Plan ended",
+    save: "Save review",
+    saved: "Review saved.",
+  },
+};
