@@ -1,0 +1,6 @@
+import * as z from "zod";
+
+import { idSchema } from "./common";
+
+export const linkedParentSchema = z.object({ parentId: idSchema, displayName: z.string() });
+export type LinkedParent = z.infer<typeof linkedParentSchema>;
