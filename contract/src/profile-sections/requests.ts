@@ -1,4 +1,10 @@
 import * as z from "zod";
 
-export const requestsSectionSchema = z.object({});
+import { meetingRequestSchema } from "../requests";
+
+export const requestsSectionSchema = z.object({
+  /** The newest few. A teacher gets only their own referrals. */
+  items: z.array(meetingRequestSchema),
+  hasMore: z.boolean(),
+});
 export type RequestsSectionData = z.infer<typeof requestsSectionSchema>;
