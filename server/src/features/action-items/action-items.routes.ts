@@ -1,3 +1,28 @@
-import type { Route } from "../../http/route";
+import { actionItemEndpoints } from "@waymark/contract/action-items";
 
-export const actionItemRoutes: Route[] = [];
+import { buildSinglePage } from "../../http/pagination";
+import { defineRoute } from "../../http/route";
+import {
+  createActionItem,
+  deleteActionItem,
+  getActionItem,
+  listOpenActionItems,
+  updateActionItem,
+} from "./action-items.queries";
+
+export const actionItemRoutes = [
+  defineRoute(actionItemEndpoints.listOpenActionItems, async ({ actor }) =>
+    buildSinglePage(await listOpenActionItems(actor)),
+  ),
+
+  defineRoute(actionItemEndpoints.createActionItem, async ({ actor, params, body, now }) =>
+    getActionItem(await createActionItem(actor, params.id, body, now)),
+  ),
+
+  defineRoute(actionItemEndpoints.updateActionItem, async ({ params, body, now }) => {
+    await updateActionItem(params.id, body, now);
+    return getActionItem(params.id);
+  }),
+
+  defineRoute(actionItemEndpoints.deleteActionItem, ({ params }) => deleteActionItem(params.id)),
+];

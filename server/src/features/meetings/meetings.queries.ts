@@ -1,0 +1,122 @@
+import type { MeetingEdit, NewMeeting } from "@waymark/contract/meetings";
+import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+
+import { cases, meetings } from "../../db/schema/cases";
+import { classes, studentProfiles, users } from "../../db/schema/people";
+import { type Actor, db } from "../../db/scope";
+import { buildPage, buildPageClauses } from "../../http/pagination";
+import { deleteRecord, requireRow, updateVersioned } from "../../http/records";
+import { rethrowCaseViolation } from "../cases/cases.errors";
+
+const LATEST_MEETING_COUNT = 3;
+
+const authors = alias(users, "authors");
+
+const summaryColumns = {
+  id: meetings.id,
+  studentId: meetings.studentId,
+  studentName: users.displayName,
+  className: sql<string | null>`(${db
+    .select({ name: classes.name })
+    .from(studentProfiles)
+    .innerJoin(classes, eq(classes.id, studentProfiles.classId))
+    .where(eq(studentProfiles.userId, meetings.studentId))})`,
+  caseId: meetings.caseId,
+  authorId: meetings.authorId,
+  authorName: authors.displayName,
+  at: meetings.at,
+  durationMinutes: meetings.durationMinutes,
+  topic: meetings.topic,
+  attendees: meetings.attendees,
+};
+
+const selectSummaries = () =>
+  db
+    .select(summaryColumns)
+    .from(meetings)
+    .innerJoin(users, eq(users.id, meetings.studentId))
+    .innerJoin(authors, eq(authors.id, meetings.authorId));
+
+const selectMeetings = (actor: Actor, condition: SQL) =>
+  db
+    .select({
+      ...summaryColumns,
+      notes: meetings.notes,
+      version: meetings.version,
+      canEdit: sql<boolean>`${meetings.authorId} = ${actor.id} and ${cases.status} is distinct from 'closed'`,
+    })
+    .from(meetings)
+    .innerJoin(users, eq(users.id, meetings.studentId))
+    .innerJoin(authors, eq(authors.id, meetings.authorId))
+    .leftJoin(cases, eq(cases.id, meetings.caseId))
+    .where(condition)
+    .orderBy(desc(meetings.at));
+
+export async function getMeeting(actor: Actor, meetingId: string) {
+  return requireRow(await selectMeetings(actor, eq(meetings.id, meetingId)));
+}
+
+/** Newest first. */
+export function listCaseMeetings(actor: Actor, caseId: string) {
+  return selectMeetings(actor, eq(meetings.caseId, caseId));
+}
+
+export async function listStudentMeetings(studentId: string, cursor: string | undefined) {
+  const page = buildPageClauses({ sortColumn: meetings.at, idColumn: meetings.id, cursor });
+  const rows = await selectSummaries()
+    .where(and(eq(meetings.studentId, studentId), page.afterCursor))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  return buildPage(rows, (meeting) => meeting.at);
+}
+
+export function listLatestMeetings(studentId: string) {
+  return selectSummaries()
+    .where(eq(meetings.studentId, studentId))
+    .orderBy(desc(meetings.at))
+    .limit(LATEST_MEETING_COUNT);
+}
+
+/** The actor's own meetings, earliest first. Both dates are inclusive, in the school's time zone. */
+export function listMeetingsBetween(actor: Actor, fromDate: string, toDate: string) {
+  return selectSummaries()
+    .where(
+      and(
+        eq(meetings.authorId, actor.id),
+        sql`${meetings.at} >= ${fromDate}::timestamp at time zone ${actor.timeZone}`,
+        sql`${meetings.at} < (${toDate}::date + 1)::timestamp at time zone ${actor.timeZone}`,
+      ),
+    )
+    .orderBy(meetings.at);
+}
+
+/** Returns the meeting's id. */
+export async function createMeeting(
+  actor: Actor,
+  { id, studentId, caseId, requestId: _requestId, ...input }: NewMeeting,
+): Promise<string> {
+  const fields = { ...input, at: new Date(input.at) };
+  const meeting = requireRow(
+    await db
+      .insert(meetings)
+      .values({ ...fields, id, studentId, caseId, schoolId: actor.schoolId, authorId: actor.id })
+      .onConflictDoUpdate({
+        target: meetings.id,
+        set: fields,
+        setWhere: eq(meetings.studentId, studentId),
+      })
+      .returning({ id: meetings.id })
+      .catch(rethrowCaseViolation),
+  );
+  return meeting.id;
+}
+
+export function updateMeeting(meetingId: string, edit: MeetingEdit): Promise<void> {
+  const at = edit.at === undefined ? undefined : new Date(edit.at);
+  return updateVersioned(meetings, meetingId, { ...edit, at }).catch(rethrowCaseViolation);
+}
+
+export function deleteMeeting(meetingId: string): Promise<void> {
+  return deleteRecord(meetings, meetingId).catch(rethrowCaseViolation);
+}

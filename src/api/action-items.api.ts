@@ -1,0 +1,5 @@
+import { actionItemEndpoints } from "@waymark/contract/action-items";
+
+import { bindEndpoints } from "./client";
+
+export const actionItemsApi = bindEndpoints(actionItemEndpoints);
