@@ -1,5 +1,6 @@
 import type { Job } from "../jobs/job";
 import { sendNoticeJob } from "./notices/notices.jobs";
-import { privacyJobs } from "./privacy/privacy.jobs";
+import { notifySchoolJob, remindSchoolsJob } from "./privacy/deletion-notice.jobs";
+import { removeExpiredRowsJob } from "./privacy/retention.jobs";
 
-export const JOBS: Job[] = [sendNoticeJob, ...privacyJobs];
+export const JOBS: Job[] = [sendNoticeJob, notifySchoolJob, remindSchoolsJob, removeExpiredRowsJob];

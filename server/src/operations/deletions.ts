@@ -1,0 +1,80 @@
+import { and, eq } from "drizzle-orm";
+
+import type { OwnerDb, OwnerTransaction } from "../db/connect";
+import { sessions, signInStates } from "../db/schema/auth";
+import { enrolments, parentLinks, schools, studentProfiles, users } from "../db/schema/people";
+import { getDeletionDeadline } from "../features/privacy/deletion-deadline";
+import { LOCK_ROSTER_SQL } from "../intake/run-import";
+import { OperatorError } from "../operator-error";
+
+/**
+ * Rows that name the deleted user in one of these columns are erased. Every record about a
+ * student cascades from their profile. What staff wrote about students stays.
+ */
+const ERASED_REFERENCES = [
+  sessions.userId,
+  signInStates.userId,
+  enrolments.userId,
+  studentProfiles.userId,
+  parentLinks.parentId,
+];
+
+/** Pending requests, the most urgent first. `personId` and `schoolId` are the platform's ids. */
+export async function listDeletions(ownerDb: OwnerDb, now: Date) {
+  const rows = await ownerDb
+    .select({
+      personId: users.platformId,
+      schoolId: schools.platformId,
+      role: users.role,
+      requestedAt: users.deletionRequestedAt,
+      timeZone: schools.timeZone,
+    })
+    .from(users)
+    .innerJoin(schools, eq(schools.id, users.schoolId))
+    .where(eq(users.deletionStatus, "pending"))
+    .orderBy(users.deletionRequestedAt);
+  return rows.map(({ timeZone, ...row }) => {
+    const requestedAt = row.requestedAt ?? now;
+    return { ...row, requestedAt, ...getDeletionDeadline(requestedAt, now, timeZone) };
+  });
+}
+
+async function resolvePendingRequest(
+  database: OwnerDb | OwnerTransaction,
+  personId: string,
+  changes: Partial<typeof users.$inferInsert>,
+) {
+  const [user] = await database
+    .update(users)
+    .set(changes)
+    .where(and(eq(users.platformId, personId), eq(users.deletionStatus, "pending")))
+    .returning({ id: users.id, role: users.role });
+  if (!user)
+    throw new OperatorError(`There is no pending deletion request for person "${personId}".`);
+  return user;
+}
+
+/** The user's row remains as a tombstone, with only its ids and the code's hash. */
+export function completeDeletion(ownerDb: OwnerDb, personId: string): Promise<void> {
+  return ownerDb.transaction(async (transaction) => {
+    // An import running at the same time would otherwise write the name back.
+    await transaction.execute(LOCK_ROSTER_SQL);
+    const user = await resolvePendingRequest(transaction, personId, {
+      deletionStatus: "done",
+      active: false,
+      displayName: "",
+      email: null,
+      phone: null,
+    });
+    for (const column of ERASED_REFERENCES) {
+      await transaction.delete(column.table).where(eq(column, user.id));
+    }
+  });
+}
+
+export async function cancelDeletion(ownerDb: OwnerDb, personId: string): Promise<void> {
+  await resolvePendingRequest(ownerDb, personId, {
+    deletionStatus: "none",
+    deletionRequestedAt: null,
+  });
+}
