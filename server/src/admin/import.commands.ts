@@ -1,6 +1,6 @@
 import type { Command } from "commander";
 
-import { openImportPath } from "../intake/read/open-path";
+import { openImportPath } from "../intake/open-path";
 import { runImport, type TableSummary } from "../intake/run-import";
 import type { IssuedCode } from "../intake/tables/table-definition";
 import { OperatorError } from "../operator-error";
@@ -44,12 +44,16 @@ export function addImportCommands(program: Command): void {
     .option("--allow-leavers", "accept an unusually large number of leavers")
     .action((inputPath: string, flags: ImportFlags) =>
       runCommand(async (dependencies) => {
-        const summaries = await runImport(dependencies, await openImportPath(inputPath), {
-          isDryRun: flags.dryRun,
-          isPartial: flags.partial,
-          allowLeavers: flags.allowLeavers,
-          saveIssuedCodes: (codes) => saveCodes(codes, flags.codesOut),
-        });
+        const { tables: summaries } = await runImport(
+          dependencies,
+          await openImportPath(inputPath),
+          {
+            isDryRun: flags.dryRun,
+            isPartial: flags.partial,
+            allowLeavers: flags.allowLeavers,
+            saveIssuedCodes: (codes) => saveCodes(codes, flags.codesOut),
+          },
+        );
         console.log(summaries.map(formatSummary).join("\n"));
         if (flags.dryRun) console.error("Dry run: nothing was changed.");
       }),

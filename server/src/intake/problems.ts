@@ -9,7 +9,7 @@ export interface Problem {
   cause: string;
 }
 
-function formatProblem({ fileName, rowNumber, column, cause }: Problem): string {
+export function formatProblem({ fileName, rowNumber, column, cause }: Problem): string {
   const location = [fileName, rowNumber && `row ${rowNumber}`, column && `column ${column}`];
   return `${location.filter(Boolean).join(", ")}: ${cause}`;
 }
@@ -24,6 +24,10 @@ export class ImportError extends OperatorError {
     if (unlistedCount > 0) lines.push(`…and ${unlistedCount} more.`);
     super([...lines, "Nothing was imported."].join("\n"));
   }
+}
+
+export function createFileError(fileName: string, cause: string, rowNumber?: number): ImportError {
+  return new ImportError([{ fileName, rowNumber, cause }]);
 }
 
 /** Counts every problem and keeps the first few, so a file of bad rows costs no memory. */

@@ -1,3 +1,4 @@
+import type { Clock } from "../clock";
 import type { OwnerDb } from "../db/connect";
 import type { Hasher } from "../hasher";
 import { isMassRemoval, planLeavers, removeLeavers } from "./apply/leavers";
@@ -6,6 +7,7 @@ import { ProblemList } from "./problems";
 import { type SourceTable, TABLE_KINDS, type TableKind } from "./source";
 import { TABLE_DEFINITIONS } from "./tables/definitions";
 import type { ImportContext, IssuedCode } from "./tables/table-definition";
+import type { UnderageStudent } from "./tables/underage";
 import { Roster } from "./validate/roster";
 import { stageTable } from "./validate/stage";
 
@@ -26,6 +28,15 @@ export interface TableSummary extends MergeCounts {
   leaving: number;
   /** Rows about deleted people. */
   skipped: number;
+}
+
+export interface ImportResult {
+  tables: TableSummary[];
+  /** Imported students whom sign-in refuses. */
+  underageStudents: UnderageStudent[];
+  issuedCodeCount: number;
+  /** Input that was not imported, such as an unknown column. */
+  warnings: string[];
 }
 
 async function importTable(
@@ -62,10 +73,10 @@ async function importTable(
 
 /** Imports every table in one transaction. A dry run does the same work and rolls it back. */
 export async function runImport(
-  { ownerDb, hasher }: { ownerDb: OwnerDb; hasher: Hasher },
+  { ownerDb, hasher, clock }: { ownerDb: OwnerDb; hasher: Hasher; clock: Clock },
   sources: SourceTable[],
   options: ImportOptions,
-): Promise<TableSummary[]> {
+): Promise<ImportResult> {
   const client = await ownerDb.$client.connect();
   try {
     await client.query(
@@ -79,7 +90,9 @@ export async function runImport(
     const context: ImportContext = {
       client,
       roster,
+      now: clock.getTime(),
       issuedCodes: [],
+      underageStudents: [],
       isPartial: options.isPartial ?? false,
     };
     const problems = new ProblemList();
@@ -95,7 +108,12 @@ export async function runImport(
       if (context.issuedCodes.length > 0) await options.saveIssuedCodes(context.issuedCodes);
       await client.query("commit");
     }
-    return summaries;
+    return {
+      tables: summaries,
+      underageStudents: context.underageStudents,
+      issuedCodeCount: context.issuedCodes.length,
+      warnings: [],
+    };
   } finally {
     // Closing the connection rolls back whatever was not committed, even during a COPY.
     client.release(true);

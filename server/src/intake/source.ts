@@ -1,3 +1,5 @@
+import type { SourceRow, Table } from "./read/table";
+
 /** In dependency order: a table may refer to records of the tables before it. */
 export const TABLE_KINDS = [
   "schools",
@@ -13,18 +15,9 @@ export const TABLE_KINDS = [
 ] as const;
 export type TableKind = (typeof TABLE_KINDS)[number];
 
-export interface SourceRow {
-  /** As a spreadsheet numbers it. */
-  rowNumber: number;
-  /** Trimmed text by normalised column name. */
-  cells: Record<string, string | undefined>;
-}
-
-/** One table of input, whatever its format. `readBatches` may be called more than once. */
-export interface SourceTable {
+/** One table of input, whatever its format. */
+export interface SourceTable extends Table {
   kind: TableKind;
-  fileName: string;
-  readBatches: () => AsyncIterable<SourceRow[]> | Iterable<SourceRow[]>;
 }
 
 export type SourceRecord = Record<string, string | number | boolean | null | undefined>;
@@ -41,6 +34,9 @@ export function createRecordTables(
   });
   return TABLE_KINDS.flatMap((kind) => {
     const records = recordsByKind[kind];
-    return records ? [{ kind, fileName: kind, readBatches: () => [records.map(toRow)] }] : [];
+    if (!records) return [];
+    const columns = [...new Set(records.flatMap((record) => Object.keys(record)))];
+    const rows = records.map(toRow);
+    return [{ kind, fileName: kind, columns, readBatches: () => [rows] }];
   });
 }

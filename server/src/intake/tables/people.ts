@@ -6,11 +6,12 @@ import { LOCALES } from "@waymark/contract/locale";
 
 import { generatePrivacyCode } from "../../privacy-code";
 import { mergeRows } from "../apply/merge";
-import type { SourceRow } from "../source";
+import type { SourceRow } from "../read/table";
 import * as cells from "../validate/cells";
 import { assertSchoolUnchanged, type Roster, SkippedRow } from "../validate/roster";
 import { CellError, readOptional, readRequired } from "../validate/row";
 import { defineTable, type ImportContext, type IssuedCode } from "./table-definition";
+import { listUnderageStudents } from "./underage";
 
 const parseRole = cells.createChoiceParser(ROLES);
 const parseChannel = cells.createChoiceParser(CHANNELS);
@@ -131,13 +132,15 @@ export const peopleTable = defineTable({
           is distinct from (profile.grade_level, profile.birth_year))`,
   },
   leavers: { groupExpression: "stored.role::text", removal: "deactivate" },
-  async updateDependants({ client }) {
+  async updateDependants(context) {
+    const { client } = context;
     await mergeRows(client, {
       target: "student_profiles",
       source: "(select *, id as user_id from staged where role = 'student')",
       keyColumns: ["user_id"],
       valueColumns: ["school_id", "grade_level", "birth_year"],
     });
+    context.underageStudents = await listUnderageStudents(client, context.now);
     await client.query(`
       delete from sessions where user_id in (
         select id from staged where is_code_replaced

@@ -2,8 +2,9 @@ import type { ClientBase } from "pg";
 
 import type { LeaverRule } from "../apply/leavers";
 import type { MergeRule } from "../apply/merge";
-import type { SourceRow } from "../source";
+import type { SourceRow } from "../read/table";
 import type { Roster } from "../validate/roster";
+import type { UnderageStudent } from "./underage";
 
 export interface IssuedCode {
   personId: string;
@@ -17,7 +18,9 @@ export interface ImportContext {
   /** Holds the import's transaction. */
   client: ClientBase;
   roster: Roster;
+  now: Date;
   issuedCodes: IssuedCode[];
+  underageStudents: UnderageStudent[];
   isPartial: boolean;
 }
 

@@ -1,6 +1,6 @@
 import type { Scores, TestKind } from "@waymark/contract/results";
 
-import type { SourceRow } from "../source";
+import type { SourceRow } from "../read/table";
 import { parseDate, parseScore, parseShortText } from "../validate/cells";
 import { CellError, readOptional, readRequired } from "../validate/row";
 import { buildSelMeanJoin } from "./sel-average";

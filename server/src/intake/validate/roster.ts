@@ -3,7 +3,7 @@ import type { CountryCode } from "libphonenumber-js";
 import type { ClientBase } from "pg";
 
 import type { Hasher } from "../../hasher";
-import type { SourceRow } from "../source";
+import type { SourceRow } from "../read/table";
 import { parsePrivacyCode } from "./cells";
 import { CellError, readRequired } from "./row";
 

@@ -1,4 +1,4 @@
-import type { SourceRow } from "../source";
+import type { SourceRow } from "../read/table";
 
 /** Rejects one row. `readOptional` and `readRequired` add the column. */
 export class CellError extends Error {

@@ -4,7 +4,8 @@ import type { ClientBase } from "pg";
 import { from as copyFrom } from "pg-copy-streams";
 
 import type { ProblemList } from "../problems";
-import type { SourceRow, SourceTable } from "../source";
+import type { SourceRow } from "../read/table";
+import type { SourceTable } from "../source";
 import type { ImportContext, StagedValue, TableDefinition } from "../tables/table-definition";
 import { SkippedRow } from "./roster";
 import { CellError } from "./row";

@@ -1,0 +1,125 @@
+import { createFileError, ImportError } from "../problems";
+import { previewCsvLines, readCsvLines } from "./csv";
+import { findHeader, type HeaderCandidate, nameColumns } from "./header";
+import { getExtension, type InputFile } from "./input-files";
+import { readXlsxLines } from "./xlsx";
+
+const DELIMITERS = [",", ";", "\t", "|"];
+
+export interface SourceRow {
+  /** As a spreadsheet numbers it. */
+  rowNumber: number;
+  /** Trimmed text by column name. */
+  cells: Record<string, string | undefined>;
+}
+
+export interface Table {
+  fileName: string;
+  columns: string[];
+  /** Yields the non-empty rows below the header. May be called more than once. */
+  readBatches: () => AsyncIterable<SourceRow[]> | Iterable<SourceRow[]>;
+}
+
+export interface TableOptions {
+  /** Matched in any case or spacing. A row's cells are keyed by the spelling given here. */
+  requiredColumns?: readonly string[];
+  optionalColumns?: readonly string[];
+  /** For tab-separated text in which quotation marks are ordinary characters. */
+  isUnquotedTsv?: boolean;
+}
+
+interface Sheet {
+  header: HeaderCandidate;
+  delimiter?: string;
+  readLines: () => AsyncIterable<string[][]> | Iterable<string[][]>;
+}
+
+async function openWorkbook(file: InputFile, knownColumns: string[]): Promise<Sheet> {
+  const lines = await readXlsxLines(file);
+  return { header: findHeader(lines, knownColumns), readLines: () => [lines] };
+}
+
+/** The delimiter is the one that splits the header, whatever a title or decimal commas suggest. */
+async function openText(
+  file: InputFile,
+  knownColumns: string[],
+  isUnquoted: boolean,
+): Promise<Sheet> {
+  const candidates: Sheet[] = [];
+  for (const delimiter of isUnquoted ? ["\t"] : DELIMITERS) {
+    const dialect = { delimiter, isUnquoted };
+    const header = findHeader(await previewCsvLines(file, dialect), knownColumns);
+    candidates.push({ header, delimiter, readLines: () => readCsvLines(file, dialect) });
+  }
+  return candidates.reduce((best, candidate) =>
+    candidate.header.matchCount > best.header.matchCount ? candidate : best,
+  );
+}
+
+/**
+ * Extra blank cells are harmless, unless an unquoted decimal comma may have made them by shifting
+ * values into the wrong columns: `97,5,` is either 97 and 5, or 97.5 and a blank.
+ */
+function isMisaligned(line: string[], columns: string[], delimiter: string | undefined): boolean {
+  if (line.some((cell, index) => !columns[index] && cell.trim())) return true;
+  const hasExtraCells = line.length > columns.length;
+  return hasExtraCells && delimiter === "," && /, *\d{1,3},\d+%?,/.test(line.join(","));
+}
+
+async function* readRowBatches(
+  fileName: string,
+  { header, delimiter, readLines }: Sheet,
+  columns: string[],
+): AsyncIterable<SourceRow[]> {
+  let rowNumber = 0;
+  for await (const lines of readLines()) {
+    const rows: SourceRow[] = [];
+    for (const line of lines) {
+      rowNumber++;
+      if (rowNumber <= header.rowNumber || line.every((cell) => !cell.trim())) continue;
+      if (isMisaligned(line, columns, delimiter)) {
+        throw createFileError(
+          fileName,
+          "the row has more cells than the header has names. Name every column, and put quotes around a value that contains the separator",
+          rowNumber,
+        );
+      }
+      const cells: SourceRow["cells"] = {};
+      columns.forEach((column, index) => {
+        if (column) cells[column] = line[index]?.trim() ?? "";
+      });
+      rows.push({ rowNumber, cells });
+    }
+    yield rows;
+  }
+}
+
+/** Opens an .xlsx workbook or delimited text. Throws `ImportError` for a file that is unreadable. */
+export async function openTable(
+  file: InputFile,
+  { requiredColumns = [], optionalColumns = [], isUnquotedTsv = false }: TableOptions,
+): Promise<Table> {
+  const fileName = file.name;
+  const knownColumns = [...requiredColumns, ...optionalColumns];
+  const sheet =
+    getExtension(fileName) === ".xlsx"
+      ? await openWorkbook(file, knownColumns)
+      : await openText(file, knownColumns, isUnquotedTsv);
+  const columns = nameColumns(fileName, sheet.header, knownColumns);
+
+  const problems = requiredColumns
+    .filter((column) => !columns.includes(column))
+    .map((column) => ({ fileName, column, cause: "the column is missing" }));
+  if (problems.length > 0) throw new ImportError(problems);
+  return {
+    fileName,
+    columns: columns.filter(Boolean),
+    readBatches: () => readRowBatches(fileName, sheet, columns),
+  };
+}
+
+/** Streams a file's rows one at a time. */
+export async function* readRows(file: InputFile, options: TableOptions): AsyncIterable<SourceRow> {
+  const table = await openTable(file, options);
+  for await (const rows of table.readBatches()) yield* rows;
+}
