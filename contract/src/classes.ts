@@ -1,6 +1,13 @@
 import * as z from "zod";
 
-import { createPageSchema, idParamsSchema, idSchema, ROLES, STAFF_ROLES } from "./common";
+import {
+  createPageSchema,
+  dateSchema,
+  idParamsSchema,
+  idSchema,
+  ROLES,
+  STAFF_ROLES,
+} from "./common";
 import { defineEndpoints } from "./endpoint";
 import { studentWithRiskSchema } from "./students";
 
@@ -11,6 +18,12 @@ const classSummarySchema = classSchema.extend({
   studentCount: z.int().nullable(),
 });
 export type ClassSummary = z.infer<typeof classSummarySchema>;
+
+const classStudentSchema = studentWithRiskSchema.extend({
+  /** The earliest review date among the student's active plans. Null if there is none. */
+  planReviewDate: dateSchema.nullable(),
+});
+export type ClassStudent = z.infer<typeof classStudentSchema>;
 
 export const classEndpoints = defineEndpoints({
   listClasses: {
@@ -28,7 +41,7 @@ export const classEndpoints = defineEndpoints({
     params: idParamsSchema,
     response: classSchema.extend({
       teacherIds: z.array(idSchema),
-      students: z.array(studentWithRiskSchema),
+      students: z.array(classStudentSchema),
     }),
   },
 });

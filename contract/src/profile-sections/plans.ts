@@ -1,4 +1,6 @@
 import * as z from "zod";
 
-export const plansSectionSchema = z.object({});
+import { planSummarySchema } from "../plans";
+
+export const plansSectionSchema = z.object({ items: z.array(planSummarySchema) });
 export type PlansSectionData = z.infer<typeof plansSectionSchema>;

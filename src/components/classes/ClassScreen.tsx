@@ -1,5 +1,5 @@
+import type { ClassStudent } from "@waymark/contract/classes";
 import { RISK_BANDS } from "@waymark/contract/risk";
-import type { StudentWithRisk } from "@waymark/contract/students";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,6 +9,7 @@ import { useRouteId } from "../../hooks/useRouteId";
 import { useSearch } from "../../hooks/useSearch";
 import { compareText } from "../../utils/format";
 import { BAND_TONES } from "../risk/risk-text";
+import { Chip } from "../ui/Chip";
 import { ChipGroup } from "../ui/ChipGroup";
 import { FigureTile, MIN_TILE_WIDTH } from "../ui/FigureTile";
 import { ListScreen } from "../ui/ListScreen";
@@ -20,9 +21,9 @@ import { ClassStudentRow } from "./ClassStudentRow";
 const SORT_ORDERS = ["name", "risk"] as const;
 type SortOrder = (typeof SORT_ORDERS)[number];
 
-const SEARCH_KEYS: (keyof StudentWithRisk)[] = ["displayName"];
+const SEARCH_KEYS: (keyof ClassStudent)[] = ["displayName"];
 
-function sortStudents(students: StudentWithRisk[], order: SortOrder): StudentWithRisk[] {
+function sortStudents(students: ClassStudent[], order: SortOrder): ClassStudent[] {
   return students.slice().sort((first, second) => {
     const riskDifference = order === "risk" ? (second.index ?? -1) - (first.index ?? -1) : 0;
     return riskDifference || compareText(first.displayName, second.displayName);
@@ -35,17 +36,19 @@ export function ClassScreen() {
   const read = useClass(useRouteId());
   const [searchText, setSearchText] = useState("");
   const [order, setOrder] = useState<SortOrder>("name");
+  const [isPlanFilterOn, setIsPlanFilterOn] = useState(false);
   const students = useMemo(
     () => sortStudents(read.data?.students ?? [], order),
     [read.data, order],
   );
+  const matches = useSearch(students, SEARCH_KEYS, searchText);
 
   return (
     <ListScreen
       title={read.data?.name ?? t("classes.class")}
       subtitle={read.data && t("classes.studentCount", { count: students.length })}
       read={read}
-      items={useSearch(students, SEARCH_KEYS, searchText)}
+      items={isPlanFilterOn ? matches.filter((student) => student.planReviewDate) : matches}
       searchText={searchText}
       listHeader={
         read.data &&
@@ -72,17 +75,32 @@ export function ClassScreen() {
               options={SORT_ORDERS.map((value) => ({ value, label: t(`classes.orders.${value}`) }))}
               value={order}
               onChange={setOrder}
-            />
+            >
+              <Chip
+                role="checkbox"
+                label={t("plans.hasPlan")}
+                isSelected={isPlanFilterOn}
+                onPress={() => setIsPlanFilterOn(!isPlanFilterOn)}
+              />
+            </ChipGroup>
           </>
         )
       }
       getKey={(student) => student.id}
       renderRow={(student) => <ClassStudentRow student={student} />}
-      emptyState={{
-        icon: "people-outline",
-        title: t("classes.noStudentsTitle"),
-        text: t("classes.rosterText"),
-      }}
+      emptyState={
+        isPlanFilterOn
+          ? {
+              icon: "clipboard-outline",
+              title: t("plans.noClassPlansTitle"),
+              text: t("plans.noClassPlansText"),
+            }
+          : {
+              icon: "people-outline",
+              title: t("classes.noStudentsTitle"),
+              text: t("classes.rosterText"),
+            }
+      }
     />
   );
 }

@@ -1,8 +1,9 @@
-import type { StudentWithRisk } from "@waymark/contract/students";
+import type { ClassStudent } from "@waymark/contract/classes";
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../hooks/me.hooks";
+import { i18n } from "../../i18n/i18n";
+import { formatDate } from "../../utils/format";
 import { getInitials } from "../../utils/names";
 import { buildRiskPill, describeFlag } from "../risk/risk-text";
 import { Avatar } from "../ui/Avatar";
@@ -16,16 +17,22 @@ function getTrend(indexChange: number): "improving" | "rising" | "steady" {
   return indexChange < 0 ? "improving" : "rising";
 }
 
-export function ClassStudentRow({ student }: { student: StudentWithRisk }) {
-  const { t } = useTranslation();
+function describeStudent(
+  { planReviewDate, flags: [flag], indexChange }: ClassStudent,
+  gradeScale: number,
+): string | null {
+  if (planReviewDate)
+    return i18n.t("plans.reviewOn", { date: formatDate(planReviewDate, "short") });
+  if (flag) return describeFlag(flag, gradeScale);
+  return indexChange === null ? null : i18n.t(`classes.trends.${getTrend(indexChange)}`);
+}
+
+export function ClassStudentRow({ student }: { student: ClassStudent }) {
   const { gradeScale } = useMe().school;
-  const [flag] = student.flags;
-  const trend =
-    student.indexChange === null ? undefined : t(`classes.trends.${getTrend(student.indexChange)}`);
   return (
     <Row
       title={student.displayName}
-      subtitle={flag ? describeFlag(flag, gradeScale) : trend}
+      subtitle={describeStudent(student, gradeScale)}
       leading={<Avatar text={getInitials(student.displayName)} />}
       pill={buildRiskPill(student)}
       onPress={() => router.push(`/students/${student.id}`)}

@@ -2,7 +2,7 @@ import type { Intervention, PlanSummary, ReviewOutcome } from "@waymark/contract
 
 import { i18n } from "../../i18n/i18n";
 import type { Tone } from "../../theme";
-import { formatRelativeDay } from "../../utils/format";
+import { formatRelativeDay, joinDetails } from "../../utils/format";
 import { formatStaffName } from "../../utils/names";
 import type { PillProps } from "../ui/Pill";
 
@@ -30,4 +30,8 @@ export function describeSource({ source, edited }: Intervention, isAuthor: boole
   const reader = isAuthor ? "author" : "colleague";
   if (source === "manual") return i18n.t(`plans.sources.manual.${reader}`);
   return edited ? i18n.t(`plans.sources.editedAi.${reader}`) : i18n.t("ai.suggestion");
+}
+
+export function describePlanStudent({ studentName, className }: PlanSummary): string {
+  return joinDetails(studentName, className);
 }

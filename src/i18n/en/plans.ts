@@ -19,6 +19,7 @@ export const plans = {
   startedOn: "Started {{date}}",
   visibility:
     "This student’s teachers and the counsellors can read this. The student and their parents can’t.",
+  openProfile: "Open profile",
   hasPlan: "Has a plan",
   reviewOn: "Plan review on {{date}}",
   noClassPlansTitle: "Nobody here has a plan.",
@@ -46,8 +47,6 @@ export const plans = {
 
   intervention: {
     addOwn: "Add my own",
-    addTitle: "New intervention",
-    editTitle: "Edit intervention",
     editLabel: "Edit: {{text}}",
     text: "What will be done",
     done: "Done",
@@ -59,10 +58,11 @@ export const plans = {
     ask: "Ask the AI",
     accept: "Accept",
     dismiss: "Dismiss",
-    editTitle: "Edit suggestion",
+    text: "Your wording",
     received: "The AI’s suggestions are ready.",
-    nothingNew: "The AI suggested nothing that isn’t already in this plan.",
-    unacceptedNote: "Only the suggestions you accept are saved.",
+    nothingNew: "The AI had no new suggestions.",
+    unacceptedTitle: "Save without the suggestion you edited?",
+    unacceptedText: "Only the suggestions you accept are saved.",
     failureText: "What you wrote is still here. Add your own interventions, or use the library.",
   },
 

@@ -21,6 +21,7 @@ export const plans: typeof english = {
   startedOn: "Başlangıç: {{date}}",
   visibility:
     "Bunu öğrencinin öğretmenleri ve rehber öğretmenler okuyabilir. Öğrenci ve velileri okuyamaz.",
+  openProfile: "Profili aç",
   hasPlan: "Planı olanlar",
   reviewOn: "Plan değerlendirmesi: {{date}}",
   noClassPlansTitle: "Bu sınıfta planı olan yok.",
@@ -48,8 +49,6 @@ export const plans: typeof english = {
 
   intervention: {
     addOwn: "Kendim yazayım",
-    addTitle: "Yeni destek adımı",
-    editTitle: "Destek adımını düzenle",
     editLabel: "Düzenle: {{text}}",
     text: "Ne yapılacak?",
     done: "Tamam",
@@ -62,10 +61,11 @@ export const plans: typeof english = {
     ask: "Yapay zekâya sor",
     accept: "Kabul et",
     dismiss: "Reddet",
-    editTitle: "Öneriyi düzenle",
+    text: "Kendi ifadeniz",
     received: "Yapay zekânın önerileri hazır.",
-    nothingNew: "Yapay zekâ, planda olanların dışında bir şey önermedi.",
-    unacceptedNote: "Yalnızca kabul ettiğiniz öneriler kaydedilir.",
+    nothingNew: "Yapay zekânın yeni bir önerisi yok.",
+    unacceptedTitle: "Düzenlediğiniz öneri olmadan kaydedilsin mi?",
+    unacceptedText: "Yalnızca kabul ettiğiniz öneriler kaydedilir.",
     failureText: "Yazdıklarınız duruyor. Kendi adımlarınızı ekleyin ya da kitaplığı kullanın.",
   },
 

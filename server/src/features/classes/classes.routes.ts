@@ -2,6 +2,7 @@ import { classEndpoints } from "@waymark/contract/classes";
 
 import { buildSinglePage } from "../../http/pagination";
 import { defineRoute } from "../../http/route";
+import { getNextReviewDates } from "../plans/plan-lists.queries";
 import { listStudentsWithRisk } from "../students/risk.queries";
 import { isEnrolledIn, listClasses, listTeacherIds, requireClass } from "./classes.queries";
 
@@ -11,11 +12,19 @@ export const classRoutes = [
   ),
 
   defineRoute(classEndpoints.getClass, async ({ actor, params: { id } }) => {
-    const [schoolClass, teacherIds, students] = await Promise.all([
+    const [schoolClass, teacherIds, students, reviewDates] = await Promise.all([
       requireClass(id),
       listTeacherIds(id),
       listStudentsWithRisk(actor, isEnrolledIn(id)),
+      getNextReviewDates(id),
     ]);
-    return { ...schoolClass, teacherIds, students };
+    return {
+      ...schoolClass,
+      teacherIds,
+      students: students.map((student) => ({
+        ...student,
+        planReviewDate: reviewDates.get(student.id) ?? null,
+      })),
+    };
   }),
 ];

@@ -2,7 +2,7 @@ import type { PlanStatus, PlanSummary } from "@waymark/contract/plans";
 import { and, asc, desc, eq, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
-import { classes, studentProfiles, users } from "../../db/schema/people";
+import { classes, enrolments, studentProfiles, users } from "../../db/schema/people";
 import { supportPlans } from "../../db/schema/plans";
 import { type Actor, db } from "../../db/scope";
 
@@ -59,4 +59,18 @@ export function listStudentPlans(actor: Actor, studentId: string): Promise<PlanS
     supportPlans.status,
     supportPlans.reviewDate,
   );
+}
+
+/** The earliest review date of each student in the class who has an active plan, by student id. */
+export async function getNextReviewDates(classId: string): Promise<Map<string, string>> {
+  const rows = await db
+    .selectDistinctOn([supportPlans.studentId], {
+      studentId: supportPlans.studentId,
+      reviewDate: supportPlans.reviewDate,
+    })
+    .from(supportPlans)
+    .innerJoin(enrolments, eq(enrolments.userId, supportPlans.studentId))
+    .where(and(eq(enrolments.classId, classId), eq(supportPlans.status, "active")))
+    .orderBy(supportPlans.studentId, supportPlans.reviewDate);
+  return new Map(rows.map((row) => [row.studentId, row.reviewDate]));
 }

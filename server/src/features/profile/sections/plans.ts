@@ -1,5 +1,8 @@
-import type { Actor } from "../../../db/scope";
+import type { PlansSectionData } from "@waymark/contract/profile-sections/plans";
 
-export function getPlansSection(_actor: Actor, _studentId: string) {
-  return Promise.resolve({});
+import type { Actor } from "../../../db/scope";
+import { listStudentPlans } from "../../plans/plan-lists.queries";
+
+export async function getPlansSection(actor: Actor, studentId: string): Promise<PlansSectionData> {
+  return { items: await listStudentPlans(actor, studentId) };
 }

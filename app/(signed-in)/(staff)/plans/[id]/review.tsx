@@ -1,0 +1,1 @@
+export { PlanReviewScreen as default } from "../../../../../src/components/plans/PlanReviewScreen";

@@ -1,0 +1,1 @@
+export { PlanListScreen as default } from "../../../../src/components/plans/PlanListScreen";
