@@ -6,7 +6,7 @@ export const ROLES = ["student", "parent", "teacher", "counsellor"] as const;
 export const STAFF_ROLES = ["teacher", "counsellor"] as const;
 export type Role = (typeof ROLES)[number];
 
-export function isStaffRole(role: Role): boolean {
+export function isStaffRole(role: Role): role is (typeof STAFF_ROLES)[number] {
   return role === "teacher" || role === "counsellor";
 }
 

@@ -14,8 +14,8 @@ export const expoBiometrics: Biometrics = {
       ...labels,
       disableDeviceFallback: true,
       fallbackLabel: "",
-    });
-    if (result.success) return "success";
-    return result.error === "not_available" ? "denied" : "failed";
+    }).catch(() => undefined);
+    if (result?.success) return "success";
+    return result?.error === "not_available" ? "denied" : "failed";
   },
 };

@@ -4,8 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useMe, useUpdateMe } from "../../hooks/me.hooks";
 import { LOCALE_NAMES } from "../../i18n/i18n";
 import { setLocale } from "../../session/locale";
-import { signOut } from "../../session/session";
-import { askConfirmation } from "../../store/confirmation.store";
 import { joinDetails } from "../../utils/format";
 import { getInitials } from "../../utils/names";
 import { BiometricSetting } from "../biometrics/BiometricSetting";
@@ -18,20 +16,12 @@ import { RowGroup } from "../ui/RowGroup";
 import { Screen } from "../ui/Screen";
 import { ScrollBody } from "../ui/ScrollBody";
 import { SectionHeader } from "../ui/SectionHeader";
+import { confirmSignOut } from "./confirm-sign-out";
 
 export function SettingsScreen() {
   const { t, i18n } = useTranslation();
   const me = useMe();
   const updateMe = useUpdateMe();
-
-  async function confirmSignOut(): Promise<void> {
-    const confirmation = {
-      title: t("settings.signOutTitle"),
-      message: t("settings.signOutText"),
-      confirmLabel: t("settings.signOut"),
-    };
-    if (await askConfirmation(confirmation)) await signOut();
-  }
 
   return (
     <Screen title={t("settings.title")}>

@@ -1,0 +1,1 @@
+export { VisibilityScreen as default } from "../../../src/components/privacy/VisibilityScreen";
