@@ -8,3 +8,11 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
+
+// jest-expo's expo-crypto returns nothing. The library's WebCrypto implementation really encrypts.
+jest.mock("expo-crypto/build/ExpoCrypto", () =>
+  jest.requireActual("expo-crypto/build/ExpoCrypto.web"),
+);
+jest.mock("expo-crypto/build/aes/ExpoCryptoAES", () =>
+  jest.requireActual("expo-crypto/build/aes/ExpoCryptoAES.web"),
+);
