@@ -9,11 +9,10 @@ import { Inbox } from "./stand-ins/inbox";
 import { startMailServer } from "./stand-ins/mail-server";
 import { startSmsGateway } from "./stand-ins/sms-gateway";
 
-export type Backend = Awaited<ReturnType<typeof startBackend>>;
+export type Backend = Awaited<ReturnType<typeof connectBackend>>;
 
-/** Creates a migrated database and the server's real clients, pointed at loopback stand-ins. */
-export async function startBackend(databaseName: string, logger: Logger) {
-  await ensureDatabase(databaseName);
+/** Migrates a database and builds the server's real clients, pointed at loopback stand-ins. */
+export async function connectBackend(databaseUrl: string, logger: Logger) {
   const inbox = new Inbox();
   const [mailServer, smsGateway, aiService] = await Promise.all([
     startMailServer(inbox),
@@ -22,7 +21,7 @@ export async function startBackend(databaseName: string, logger: Logger) {
   ]);
 
   const environment = {
-    DATABASE_URL: buildDatabaseUrl(databaseName),
+    DATABASE_URL: databaseUrl,
     APP_SECRET: "waymark-development-secret-not-for-production",
     SMTP_URL: mailServer.url,
     MAIL_FROM: "Waymark <waymark@example.org>",
@@ -46,4 +45,9 @@ export async function startBackend(databaseName: string, logger: Logger) {
       );
     },
   };
+}
+
+export async function startBackend(databaseName: string, logger: Logger): Promise<Backend> {
+  await ensureDatabase(databaseName);
+  return connectBackend(buildDatabaseUrl(databaseName), logger);
 }

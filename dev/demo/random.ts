@@ -13,6 +13,7 @@ export function createRandom(seed: number) {
     mean + (drawFraction() + drawFraction() + drawFraction() - 1.5) * 2 * deviation;
   return {
     drawInteger,
+    drawFraction,
     drawNormal,
     drawBoolean: (probability: number) => drawFraction() < probability,
     drawScore: (mean: number, deviation: number) =>

@@ -7,7 +7,7 @@ import { alertRoutes } from "./alerts/alerts.routes";
 import { attentionRoutes } from "./attention/attention.routes";
 import { createAuthRoutes } from "./auth/auth.routes";
 import { createAuthService } from "./auth/auth.service";
-import { createCareerRoutes } from "./careers/careers.routes";
+import { careerRoutes } from "./careers/careers.routes";
 import { caseRoutes } from "./cases/cases.routes";
 import { classRoutes } from "./classes/classes.routes";
 import { exportRoutes } from "./exports/exports.routes";
@@ -36,6 +36,7 @@ export function createRoutes({
   hasher,
   messenger,
   ai,
+  clock,
   logger,
 }: Dependencies): Route[] {
   const createRateCounter = createRateCounterFactory(ownerDb);
@@ -55,7 +56,7 @@ export function createRoutes({
     ...surveyRoutes,
     ...createPlanRoutes(aiBoundary),
     ...createSeatingRoutes(aiBoundary, createRateCounter),
-    ...createCareerRoutes(),
+    ...careerRoutes,
     ...todayRoutes,
     ...attentionRoutes,
     ...requestRoutes,
@@ -63,7 +64,7 @@ export function createRoutes({
     ...exportRoutes,
     ...privacyRoutes,
     ...createAuthRoutes(createAuthService({ ownerDb, hasher, messenger, logger })),
-    ...createPlatformRoutes({ ownerDb, hasher }),
+    ...createPlatformRoutes({ ownerDb, hasher, clock }),
     ...createReadinessRoutes(restrictedPool),
   ];
   return [...featureRoutes, ...createSystemRoutes(featureRoutes.map((route) => route.endpoint))];

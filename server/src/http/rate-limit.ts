@@ -1,6 +1,7 @@
 import { RateLimiterPostgres } from "rate-limiter-flexible";
 
 import type { OwnerDb } from "../db/connect";
+import { HttpError, RATE_LIMITED } from "./errors";
 
 export interface WindowUsage {
   count: number;
@@ -14,6 +15,10 @@ export interface RateCounter {
 }
 
 export type RateCounterFactory = (name: string, windowSeconds: number) => RateCounter;
+
+export function assertWithinLimit({ count, retryAfterSeconds }: WindowUsage, limit: number): void {
+  if (count > limit) throw new HttpError(RATE_LIMITED, retryAfterSeconds);
+}
 
 function toUsage(result: { consumedPoints: number; msBeforeNext: number } | null): WindowUsage {
   return {

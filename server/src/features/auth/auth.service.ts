@@ -13,8 +13,8 @@ import { eq } from "drizzle-orm";
 import { auditEvents } from "../../db/schema/audit";
 import { users } from "../../db/schema/people";
 import type { Dependencies } from "../../dependencies";
-import { HttpError, RATE_LIMITED } from "../../http/errors";
-import { createRateCounterFactory } from "../../http/rate-limit";
+import { HttpError } from "../../http/errors";
+import { assertWithinLimit, createRateCounterFactory } from "../../http/rate-limit";
 import { getContact } from "../../outbound/messenger";
 import { type Account, findAccount } from "./accounts";
 import * as errors from "./auth.errors";
@@ -62,9 +62,7 @@ export function createAuthService({
     const usage = await (account
       ? unknownCodes.getCount(addressKey)
       : unknownCodes.incrementCount(addressKey));
-    if (usage.count > (account ? ADDRESS_BLOCK_LIMIT : UNKNOWN_CODE_LIMIT)) {
-      throw new HttpError(RATE_LIMITED, usage.retryAfterSeconds);
-    }
+    assertWithinLimit(usage, account ? ADDRESS_BLOCK_LIMIT : UNKNOWN_CODE_LIMIT);
     return account;
   }
 

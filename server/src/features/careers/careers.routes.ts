@@ -1,5 +1,3 @@
 import type { Route } from "../../http/route";
 
-export function createCareerRoutes(): Route[] {
-  return [];
-}
+export const careerRoutes: Route[] = [];

@@ -14,7 +14,7 @@ import { getPlansSection } from "./sections/plans";
 import { getRequestsSection } from "./sections/requests";
 
 export const profileRoutes = [
-  defineRoute(profileEndpoints.getProfile, async ({ actor, params: { id }, now }) => {
+  defineRoute(profileEndpoints.getProfile, async ({ actor, params: { id }, now, locale }) => {
     const student = await requireStudent(id);
     const isStaff = isStaffRole(actor.role);
     const isCounsellor = actor.role === "counsellor";
@@ -24,10 +24,10 @@ export const profileRoutes = [
         listResults(id),
         listLatestReports(actor, id),
         isStaff ? getPlansSection(actor, id) : null,
-        isStaff ? getRequestsSection(actor, id) : null,
+        isStaff ? getRequestsSection(actor, id, now) : null,
         isCounsellor ? getCasesSection(actor, id) : null,
         isCounsellor ? getFamilySection(actor, id) : null,
-        isCounsellor ? getCareersSection(actor, id) : null,
+        isCounsellor ? getCareersSection(id, locale) : null,
         isStaff ? logRecordOpened(actor, "profile_opened", id, now) : null,
       ]);
     return { ...student, risk, results, latestReports, plans, requests, cases, family, careers };

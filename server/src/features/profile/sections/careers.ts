@@ -1,5 +1,5 @@
-import type { Actor } from "../../../db/scope";
+import type { Locale } from "@waymark/contract/locale";
 
-export function getCareersSection(_actor: Actor, _studentId: string) {
+export function getCareersSection(_studentId: string, _locale: Locale) {
   return Promise.resolve({});
 }
