@@ -9,7 +9,11 @@ module.exports = {
       displayName: "server",
       roots: ["<rootDir>/server", "<rootDir>/contract"],
       testMatch: ["**/*.test.ts"],
-      transform: { "\\.ts$": "@swc/jest" },
+      transform: { "\\.[jt]s$": "@swc/jest" },
+      // These ship only as ES modules.
+      transformIgnorePatterns: [
+        "^(?!.*/(is-stream|zip-stream|compress-commons|crc32-stream|fontkit|unicode-properties|unicode-trie|dfa|linebreak)/).*/node_modules/",
+      ],
       setupFiles: [seedProperties],
     },
     {
