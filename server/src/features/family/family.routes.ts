@@ -4,16 +4,22 @@ import type { Student } from "@waymark/contract/students";
 import type { Actor } from "../../db/scope";
 import { buildSinglePage } from "../../http/pagination";
 import { defineRoute } from "../../http/route";
+import { listLatestAlerts } from "../alerts/alerts.queries";
 import { listLatestReports } from "../reports/reports.queries";
 import { listRiskHistory } from "../students/risk.queries";
-import { listStudents } from "../students/students.queries";
+import { listStudents, requireStudent } from "../students/students.queries";
+import { findUnansweredSurvey } from "../surveys/surveys.queries";
+import { batchRoutes } from "./batches.routes";
+import { listLinkedParents } from "./parents.queries";
 
 async function summariseChild(actor: Actor, child: Student) {
-  const [risk, latestReports] = await Promise.all([
+  const [risk, latestReports, latestAlerts, unansweredSurvey] = await Promise.all([
     listRiskHistory(child.id),
     listLatestReports(actor, child.id),
+    listLatestAlerts(child.id),
+    findUnansweredSurvey(child.id, actor.today),
   ]);
-  return { ...child, recentRisk: risk.slice(-2), latestReports };
+  return { ...child, recentRisk: risk.slice(-2), latestReports, latestAlerts, unansweredSurvey };
 }
 
 export const familyRoutes = [
@@ -23,4 +29,14 @@ export const familyRoutes = [
       await Promise.all(children.map((child) => summariseChild(actor, child))),
     );
   }),
+
+  defineRoute(familyEndpoints.listLinkedParents, async ({ params }) => {
+    const [parents] = await Promise.all([
+      listLinkedParents([params.id]),
+      requireStudent(params.id),
+    ]);
+    return buildSinglePage(parents);
+  }),
+
+  ...batchRoutes,
 ];

@@ -40,9 +40,10 @@ export const sendNoticeJob = defineJob({
   },
 });
 
+/** Queues one notice per distinct recipient, in the current scope's transaction. */
 export function enqueueNotices(recipientIds: string[]): Promise<void> {
   return enqueueJobs(
     sendNoticeJob,
-    recipientIds.map((recipientId) => ({ recipientId })),
+    [...new Set(recipientIds)].map((recipientId) => ({ recipientId })),
   );
 }

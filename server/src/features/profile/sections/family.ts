@@ -1,5 +1,14 @@
 import type { Actor } from "../../../db/scope";
+import { listLatestAlerts } from "../../alerts/alerts.queries";
+import { listLatestSurveys, listScreenTimeHistory } from "../../surveys/surveys.queries";
+import { listLatestTasks } from "../../tasks/tasks.queries";
 
-export function getFamilySection(_actor: Actor, _studentId: string) {
-  return Promise.resolve({});
+export async function getFamilySection(_actor: Actor, studentId: string) {
+  const [latestTasks, latestAlerts, latestSurveys, screenTime] = await Promise.all([
+    listLatestTasks(studentId),
+    listLatestAlerts(studentId),
+    listLatestSurveys(studentId),
+    listScreenTimeHistory(studentId),
+  ]);
+  return { latestTasks, latestAlerts, latestSurveys, screenTime };
 }
