@@ -6,6 +6,7 @@ import { listAssignees, listCaseActionItems } from "../action-items/action-items
 import { logRecordOpened } from "../audit/audit.queries";
 import { listCaseMeetings } from "../meetings/meetings.queries";
 import { listCaseReports } from "../reports/reports.queries";
+import { answerRequest } from "../requests/requests.queries";
 import { listRiskHistory } from "../students/risk.queries";
 import { getCaseSummary, listCaseEvents, listSchoolCases } from "./cases.queries";
 import { changeCaseStatus, closeCase, openCase, takeOverCase } from "./cases.service";
@@ -17,6 +18,9 @@ export const caseRoutes = [
 
   defineRoute(caseEndpoints.openCase, async ({ actor, body, now }) => {
     const caseId = await openCase(actor, body, now);
+    if (body.requestId) {
+      await answerRequest(actor, body.requestId, { studentId: body.studentId, caseId });
+    }
     return getCaseSummary(actor, caseId);
   }),
 

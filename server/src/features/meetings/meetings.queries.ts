@@ -8,6 +8,7 @@ import { type Actor, db } from "../../db/scope";
 import { buildPage, buildPageClauses } from "../../http/pagination";
 import { deleteRecord, requireRow, updateVersioned } from "../../http/records";
 import { rethrowCaseViolation } from "../cases/cases.errors";
+import { answerRequest } from "../requests/requests.queries";
 
 const LATEST_MEETING_COUNT = 3;
 
@@ -94,7 +95,7 @@ export function listMeetingsBetween(actor: Actor, fromDate: string, toDate: stri
 /** Returns the meeting's id. */
 export async function createMeeting(
   actor: Actor,
-  { id, studentId, caseId, requestId: _requestId, ...input }: NewMeeting,
+  { id, studentId, caseId, requestId, ...input }: NewMeeting,
 ): Promise<string> {
   const fields = { ...input, at: new Date(input.at) };
   const meeting = requireRow(
@@ -109,6 +110,7 @@ export async function createMeeting(
       .returning({ id: meetings.id })
       .catch(rethrowCaseViolation),
   );
+  if (requestId) await answerRequest(actor, requestId, { studentId, meetingId: meeting.id });
   return meeting.id;
 }
 
