@@ -57,11 +57,11 @@ const actionItemEditSchema = actionItemFieldsSchema
 export type ActionItemEdit = z.infer<typeof actionItemEditSchema>;
 
 export const actionItemEndpoints = defineEndpoints({
-  listOpenActionItems: {
+  listActionItems: {
     method: "get",
     path: "/action-items",
     summary:
-      "List the unfinished action items assigned to the user, soonest due first, in one page",
+      "List the user's unfinished action items, then those done in the last week, in one page",
     access: STAFF_ROLES,
     response: createPageSchema(actionItemSchema),
   },

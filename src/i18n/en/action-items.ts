@@ -1,1 +1,24 @@
-export const actionItems = {};
+export const actionItems = {
+  title: "Action items",
+  assignedToYou: "Assigned to you",
+  new: "New action item",
+  edit: "Edit action item",
+  text: "What needs doing",
+  assignee: "Assigned to",
+  dueDate: "Due date (optional)",
+  dueOn: "due {{day}}",
+  doneOn: "done {{day}}",
+  overdue: "Overdue",
+  visibility:
+    "Seen by the guidance unit. An assigned teacher sees this item and the student’s name, and nothing else of the case.",
+  ownVisibility: "Seen by you and the guidance unit. Done items stay here for a week.",
+  saved: "Action item saved.",
+  markedDone: "Marked as done.",
+  markedNotDone: "Marked as not done.",
+  delete: "Delete action item",
+  deleteTitle: "Delete this action item?",
+  deleteText: "It leaves the case and the assignee’s list. This can’t be undone.",
+  deleted: "Action item deleted.",
+  emptyTitle: "No action items.",
+  emptyText: "Anything that the guidance unit assigns to you appears here.",
+};

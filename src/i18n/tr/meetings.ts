@@ -1,3 +1,32 @@
 import type { meetings as english } from "../en/meetings";
 
-export const meetings: typeof english = {};
+export const meetings: typeof english = {
+  title: "Görüşmeler",
+  meeting: "Görüşme",
+  log: "Görüşme kaydet",
+  plan: "Görüşme planla",
+  edit: "Görüşmeyi düzenle",
+  planned: "Planlandı",
+  notes: "Notlar",
+  noNotes: "Henüz not yok.",
+  date: "Tarih",
+  time: "Saat",
+  duration: "Süre (isteğe bağlı)",
+  minutes: "{{minutes}} dk",
+  topic: "Konu (isteğe bağlı)",
+  topicHint: "Dışa aktarılan kayıtlarda konu yer alır, notlar yer almaz.",
+  whoAttended: "Katılanlar",
+  attendees: {
+    student: "Öğrenci",
+    parent: "Veli",
+    teacher: "Öğretmen",
+    other: "Diğer",
+  },
+  saved: "Görüşme kaydedildi.",
+  delete: "Görüşmeyi sil",
+  deleteTitle: "Bu görüşme silinsin mi?",
+  deleteText: "Notları da silinir. Bu işlem geri alınamaz.",
+  deleted: "Görüşme silindi.",
+  emptyTitle: "Görüşme yok.",
+  emptyText: "Rehber öğretmenin kaydettiği ya da planladığı görüşmeler burada görünür.",
+};

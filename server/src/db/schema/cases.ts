@@ -117,6 +117,7 @@ export const meetings = pgTable(
     const isAuthor = isActingCounsellor(table.authorId, table.schoolId);
     return [
       index().on(table.studentId, table.at),
+      index().on(table.schoolId, table.studentId, table.at),
       index().on(table.authorId, table.at),
       index().on(table.caseId),
       referenceStudent(table),
@@ -156,9 +157,7 @@ export const actionItems = pgTable(
     return [
       index().on(table.caseId),
       index().on(table.studentId),
-      index()
-        .on(table.assigneeId)
-        .where(sql`not ${table.done}`),
+      index().on(table.assigneeId, table.done),
       referenceStudent(table),
       referenceCase(table),
       referenceUser("author_fk", table.authorId, table.schoolId),

@@ -1,13 +1,23 @@
 import type { ActionItemEdit, NewActionItem } from "@waymark/contract/action-items";
-import { and, desc, eq, not, sql } from "drizzle-orm";
+import { subDays } from "date-fns/subDays";
+import { and, desc, eq, gte, not, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import { actionItems, cases } from "../../db/schema/cases";
 import { users } from "../../db/schema/people";
 import { type Actor, db } from "../../db/scope";
+import { defineError } from "../../http/errors";
 import { deleteRecord, requireRow, updateVersioned } from "../../http/records";
 import { rethrowCaseViolation } from "../cases/cases.errors";
 import { getCaseColumns } from "../cases/cases.queries";
+
+const RECENT_DAY_COUNT = 7;
+
+/** Does not mention the closed case, because the assignee may be a teacher. */
+const ITEM_LOCKED = defineError(422, "action_item_locked", {
+  en: "This action item can no longer be changed.",
+  tr: "Bu eylem maddesi artık değiştirilemez.",
+});
 
 const assignees = alias(users, "assignees");
 
@@ -46,6 +56,16 @@ const caseItemsQuery = selectActionItems()
 
 export function listOpenActionItems(actor: Actor) {
   return openItemsQuery.execute({ assigneeId: actor.id });
+}
+
+/** Listed so that a mistaken tick can be undone. */
+export function listRecentlyDoneActionItems(actor: Actor, now: Date) {
+  return selectActionItems().where(
+    and(
+      eq(actionItems.assigneeId, actor.id),
+      gte(actionItems.doneAt, subDays(now, RECENT_DAY_COUNT)),
+    ),
+  );
 }
 
 export function listCaseActionItems(caseId: string) {
@@ -95,7 +115,7 @@ async function setDone(itemId: string, done: boolean, now: Date): Promise<void> 
       .set({ done, doneAt })
       .where(eq(actionItems.id, itemId))
       .returning({ id: actionItems.id })
-      .catch(rethrowCaseViolation),
+      .catch((error: unknown) => rethrowCaseViolation(error, { case_not_closed: ITEM_LOCKED })),
   );
 }
 

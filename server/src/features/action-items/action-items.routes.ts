@@ -7,13 +7,18 @@ import {
   deleteActionItem,
   getActionItem,
   listOpenActionItems,
+  listRecentlyDoneActionItems,
   updateActionItem,
 } from "./action-items.queries";
 
 export const actionItemRoutes = [
-  defineRoute(actionItemEndpoints.listOpenActionItems, async ({ actor }) =>
-    buildSinglePage(await listOpenActionItems(actor)),
-  ),
+  defineRoute(actionItemEndpoints.listActionItems, async ({ actor, now }) => {
+    const [openItems, doneItems] = await Promise.all([
+      listOpenActionItems(actor),
+      listRecentlyDoneActionItems(actor, now),
+    ]);
+    return buildSinglePage([...openItems, ...doneItems]);
+  }),
 
   defineRoute(actionItemEndpoints.createActionItem, async ({ actor, params, body, now }) =>
     getActionItem(await createActionItem(actor, params.id, body, now)),

@@ -19,7 +19,11 @@ const ERRORS_BY_CONSTRAINT: Record<string, ErrorDefinition> = {
 };
 
 /** A `catch` handler that turns a violation of the database's case rules into its refusal. */
-export function rethrowCaseViolation(error: unknown): never {
-  const definition = ERRORS_BY_CONSTRAINT[findDatabaseError(error)?.constraint ?? ""];
+export function rethrowCaseViolation(
+  error: unknown,
+  overrides: Record<string, ErrorDefinition> = {},
+): never {
+  const constraint = findDatabaseError(error)?.constraint ?? "";
+  const definition = overrides[constraint] ?? ERRORS_BY_CONSTRAINT[constraint];
   throw definition ? new HttpError(definition) : error;
 }

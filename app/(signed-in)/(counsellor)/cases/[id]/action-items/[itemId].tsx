@@ -1,0 +1,1 @@
+export { EditActionItemScreen as default } from "../../../../../../src/components/action-items/EditActionItemScreen";

@@ -1,0 +1,1 @@
+export { NewActionItemScreen as default } from "../../../../../../src/components/action-items/NewActionItemScreen";

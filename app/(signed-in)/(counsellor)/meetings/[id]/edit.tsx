@@ -1,0 +1,1 @@
+export { EditMeetingScreen as default } from "../../../../../src/components/meetings/EditMeetingScreen";

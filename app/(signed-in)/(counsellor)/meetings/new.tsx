@@ -1,0 +1,1 @@
+export { NewMeetingScreen as default } from "../../../../src/components/meetings/NewMeetingScreen";

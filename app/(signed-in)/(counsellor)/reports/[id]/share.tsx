@@ -1,0 +1,1 @@
+export { ShareReportScreen as default } from "../../../../../src/components/reports/ShareReportScreen";

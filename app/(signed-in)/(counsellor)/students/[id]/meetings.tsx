@@ -1,0 +1,1 @@
+export { MeetingListScreen as default } from "../../../../../src/components/meetings/MeetingListScreen";

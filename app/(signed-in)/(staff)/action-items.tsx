@@ -1,0 +1,1 @@
+export { ActionItemListScreen as default } from "../../../src/components/action-items/ActionItemListScreen";

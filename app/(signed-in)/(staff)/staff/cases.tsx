@@ -1,0 +1,1 @@
+export { CaseListScreen as default } from "../../../../src/components/cases/CaseListScreen";
