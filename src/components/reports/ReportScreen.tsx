@@ -1,13 +1,59 @@
+import type { ReportDetail } from "@waymark/contract/reports";
 import { useTranslation } from "react-i18next";
 
-import { useReport } from "../../hooks/reports.hooks";
+import { useDeleteReport, useReport, useShareReportPdf } from "../../hooks/reports.hooks";
 import { useRouteId } from "../../hooks/useRouteId";
 import { colors } from "../../theme";
-import { formatDate } from "../../utils/format";
+import { formatDate, joinDetails } from "../../utils/format";
+import { formatStaffName } from "../../utils/names";
+import { goBack } from "../../utils/navigation";
 import { ResultsVisibility } from "../results/ResultsVisibility";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
+import { Footnote } from "../ui/Footnote";
+import type { HeaderProps } from "../ui/Header";
 import { ReadScreen } from "../ui/ReadScreen";
+import { DraftReportButtons } from "./DraftReportButtons";
+import { ReportSharing } from "./ReportSharing";
+
+/** A final report can be shared as a PDF, and a draft can be deleted by its author. */
+function useHeaderAction(report: ReportDetail | undefined): HeaderProps["action"] {
+  const { t } = useTranslation();
+  const pdfShare = useShareReportPdf();
+  const deletion = useDeleteReport();
+  if (!report) return false;
+  const request = { params: { id: report.id } };
+
+  if (report.status === "final") {
+    const sharePdf = () => pdfShare.sendRequest(request);
+    return {
+      icon: "share-outline",
+      label: t("reports.sharePdf"),
+      write: pdfShare,
+      onPress: sharePdf,
+    };
+  }
+
+  const deleteDraft = () =>
+    deletion.sendRequest(request, {
+      confirmation: {
+        title: t("reports.deleteTitle"),
+        message: t("reports.deleteText"),
+        confirmLabel: t("common.delete"),
+        isDestructive: true,
+      },
+      successMessage: t("reports.deleted"),
+      onSuccess: goBack,
+    });
+  return (
+    report.canEdit && {
+      icon: "trash-outline",
+      label: t("reports.delete"),
+      write: deletion,
+      onPress: deleteDraft,
+    }
+  );
+}
 
 export function ReportScreen() {
   const { t } = useTranslation();
@@ -15,7 +61,15 @@ export function ReportScreen() {
   return (
     <ReadScreen
       title={t("reports.report")}
-      subtitle={read.data && formatDate(read.data.date, "long")}
+      subtitle={
+        read.data &&
+        joinDetails(
+          read.data.status === "draft" && t("reports.states.draft"),
+          formatDate(read.data.date, "long"),
+        )
+      }
+      action={useHeaderAction(read.data)}
+      footer={read.data?.canEdit && <DraftReportButtons report={read.data} />}
       read={read}
     >
       {(report) => (
@@ -24,9 +78,20 @@ export function ReportScreen() {
             <AppText role="heading" variant="figure" color={colors.primary}>
               {report.title}
             </AppText>
+            <AppText variant="caption">
+              {joinDetails(
+                report.studentName,
+                report.authorId && formatStaffName(report.authorName),
+              )}
+            </AppText>
             <AppText selectable>{report.body}</AppText>
           </Card>
-          <ResultsVisibility />
+          {report.caseId && report.status === "final" && <ReportSharing report={report} />}
+          {report.authorId ? (
+            <Footnote text={t("reports.caseVisibility")} />
+          ) : (
+            <ResultsVisibility />
+          )}
         </>
       )}
     </ReadScreen>

@@ -5,7 +5,6 @@ export const cases = {
   count_other: "{{count}} cases",
   search: "Search cases",
   statusFilter: "Status",
-  ownerFilter: "Owner",
   statuses: {
     active: "Active",
     open: "Open",
@@ -21,14 +20,14 @@ export const cases = {
     monitoring: "Monitoring since {{day}}",
     closed: "Closed {{day}}",
   },
-  overdueCount_one: "{{count}} overdue item",
-  overdueCount_other: "{{count}} overdue items",
+  overdueCount_one: "{{count}} overdue",
+  overdueCount_other: "{{count}} overdue",
   emptyTitle: "No cases.",
   emptyText: "Open a case to keep a student’s meetings, action items and reports in one place.",
   filteredText: "No case matches these filters.",
   visibility: "Seen only by the guidance unit.",
   studentProfile: "Student’s profile",
-  owner: "Case owner",
+  owner: "Case owner: {{name}}",
   tabs: {
     overview: "Overview",
     meetings: "Meetings",
@@ -77,6 +76,7 @@ export const cases = {
   },
   timeline: {
     title: "Timeline",
+    showEarlier: "Show earlier",
     opened: "Case opened",
     monitoring_started: "Monitoring started",
     monitoring_stopped: "Moved back to open",

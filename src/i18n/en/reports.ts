@@ -25,6 +25,7 @@ export const reports = {
   finaliseText:
     "A final report can’t be edited or deleted. It stays in the guidance unit until you share it.",
   finalised: "Report finalised.",
+  changedSinceRead: "The draft was changed somewhere else. Read it again before you finalise it.",
   sharedWith: "Shared with",
   notShared: "Not shared with anyone.",
   shareWithFamily: "Share with the family",

@@ -7,7 +7,6 @@ export const cases: typeof english = {
   count_other: "{{count}} vaka",
   search: "Vakalarda ara",
   statusFilter: "Durum",
-  ownerFilter: "Sorumlu",
   statuses: {
     active: "Etkin",
     open: "Açık",
@@ -23,15 +22,15 @@ export const cases: typeof english = {
     monitoring: "İzlemeye alındı: {{day}}",
     closed: "Kapatıldı: {{day}}",
   },
-  overdueCount_one: "{{count}} geciken madde",
-  overdueCount_other: "{{count}} geciken madde",
+  overdueCount_one: "{{count}} geciken",
+  overdueCount_other: "{{count}} geciken",
   emptyTitle: "Vaka yok.",
   emptyText:
     "Bir öğrencinin görüşmelerini, eylem maddelerini ve raporlarını bir arada tutmak için vaka açın.",
   filteredText: "Bu filtrelere uyan vaka yok.",
   visibility: "Yalnızca rehberlik servisi görür.",
   studentProfile: "Öğrencinin profili",
-  owner: "Vaka sorumlusu",
+  owner: "Vaka sorumlusu: {{name}}",
   tabs: {
     overview: "Özet",
     meetings: "Görüşmeler",
@@ -80,6 +79,7 @@ export const cases: typeof english = {
   },
   timeline: {
     title: "Zaman çizelgesi",
+    showEarlier: "Öncekileri göster",
     opened: "Vaka açıldı",
     monitoring_started: "İzlemeye alındı",
     monitoring_stopped: "Açık durumuna alındı",

@@ -27,6 +27,7 @@ export const reports: typeof english = {
   finaliseText:
     "Kesinleşen rapor düzenlenemez ve silinemez. Siz paylaşana kadar rehberlik servisinde kalır.",
   finalised: "Rapor kesinleştirildi.",
+  changedSinceRead: "Taslak başka bir yerde değiştirildi. Kesinleştirmeden önce yeniden okuyun.",
   sharedWith: "Paylaşılan kişiler",
   notShared: "Kimseyle paylaşılmadı.",
   shareWithFamily: "Aileyle paylaş",
