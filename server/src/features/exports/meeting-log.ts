@@ -3,7 +3,7 @@ import type { GeneratedFile } from "@waymark/contract/common";
 import type { Locale } from "@waymark/contract/locale";
 import type { MeetingSummary } from "@waymark/contract/meetings";
 import { format } from "date-fns/format";
-import writeXlsxFile, { type Cell, type Row } from "write-excel-file/node";
+import writeXlsxFile, { type Cell, type Row } from "write-excel-file/universal";
 
 import { toZonedDate } from "../../clock";
 
@@ -64,10 +64,10 @@ export async function renderMeetingLog(
       columns: COLUMN_WIDTHS.map((width) => ({ width })),
       stickyRowsCount: 1,
     },
-  ).toBuffer();
+  ).toArrayBuffer();
   return {
     fileName: `${text.fileName}_${options.from}_${options.to}.xlsx`,
     mediaType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
-    base64: bytes.toString("base64"),
+    base64: Buffer.from(bytes).toString("base64"),
   };
 }
