@@ -3,9 +3,11 @@ import * as z from "zod";
 import { createPageSchema, idParamsSchema, idSchema } from "./common";
 import { defineEndpoints } from "./endpoint";
 import { INTEREST_AREAS, PERSONALITY_TRAITS } from "./results";
-import { withMessage } from "./validation";
 
-export const MATCH_COUNT = 30;
+const MATCH_COUNT = 30;
+
+/** The score of a correlation of 0. */
+export const NEUTRAL_SCORE = 50;
 
 /** In ascending order, so that index 0 is O*NET's job zone 1. */
 export const STUDY_LEVELS = ["basic", "secondary", "vocational", "degree", "postgraduate"] as const;
@@ -20,15 +22,7 @@ export const RATINGS = [1, 2, 3, 4, 5] as const;
 const ratingsSchema = z.record(z.enum(INTEREST_AREAS), z.literal(RATINGS));
 export type InterestRatings = z.infer<typeof ratingsSchema>;
 
-export const careerPreferencesSchema = z.object({
-  ratings: ratingsSchema.refine(
-    (ratings) => new Set(Object.values(ratings)).size > 1,
-    withMessage({
-      en: "Rate at least one area higher or lower than the others.",
-      tr: "En az bir alana diğerlerinden yüksek ya da düşük puan ver.",
-    }),
-  ),
-});
+export const careerPreferencesSchema = z.object({ ratings: ratingsSchema });
 export type CareerPreferences = z.infer<typeof careerPreferencesSchema>;
 
 /** An agency's code, such as `27-1014.00`. It is used as a URL path segment. */
@@ -46,6 +40,11 @@ export const occupationSummarySchema = z.object({
 });
 export type OccupationSummary = z.infer<typeof occupationSummarySchema>;
 
+/** The best of `ranked`, which is ordered by descending score with the unscored last. */
+export function selectMatches(ranked: OccupationSummary[]): OccupationSummary[] {
+  return ranked.slice(0, MATCH_COUNT).filter(({ score }) => score !== null);
+}
+
 const careerMatchSchema = occupationSummarySchema.extend({ studentId: idSchema });
 
 export const catalogueSourceSchema = z.object({ name: z.string(), credit: z.string() });
@@ -61,6 +60,10 @@ const careerListSchema = createPageSchema(careerMatchSchema).extend({
   source: catalogueSourceSchema.nullable(),
 });
 export type CareerList = z.infer<typeof careerListSchema>;
+
+export function listAllOccupations({ items, otherOccupations }: CareerList): OccupationSummary[] {
+  return [...items, ...otherOccupations];
+}
 
 const matchReasonSchema = z.discriminatedUnion("kind", [
   z.object({

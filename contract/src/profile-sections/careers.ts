@@ -1,4 +1,11 @@
 import * as z from "zod";
 
-export const careersSectionSchema = z.object({});
+import { catalogueSourceSchema, matchBasisSchema, occupationSummarySchema } from "../careers";
+
+export const careersSectionSchema = z.object({
+  topMatches: z.array(occupationSummarySchema),
+  savedMatches: z.array(occupationSummarySchema),
+  basis: matchBasisSchema.nullable(),
+  source: catalogueSourceSchema.nullable(),
+});
 export type CareersSectionData = z.infer<typeof careersSectionSchema>;

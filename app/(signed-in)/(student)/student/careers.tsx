@@ -1,0 +1,1 @@
+export { CareersScreen as default } from "../../../../src/components/careers/CareersScreen";

@@ -1,0 +1,5 @@
+import { careerEndpoints } from "@waymark/contract/careers";
+
+import { bindEndpoints } from "./client";
+
+export const careersApi = bindEndpoints(careerEndpoints);
