@@ -1,8 +1,12 @@
 import { and, eq } from "drizzle-orm";
 
 import type { OwnerDb, OwnerTransaction } from "../db/connect";
+import { alertRecipients } from "../db/schema/alerts";
 import { sessions, signInStates } from "../db/schema/auth";
 import { enrolments, parentLinks, schools, studentProfiles, users } from "../db/schema/people";
+import { reportShares } from "../db/schema/reports";
+import { meetingRequests } from "../db/schema/requests";
+import { surveyAnswers } from "../db/schema/surveys";
 import { getDeletionDeadline } from "../features/privacy/deletion-deadline";
 import { LOCK_ROSTER_SQL } from "../intake/run-import";
 import { OperatorError } from "../operator-error";
@@ -17,6 +21,9 @@ const ERASED_REFERENCES = [
   enrolments.userId,
   studentProfiles.userId,
   parentLinks.parentId,
+  alertRecipients.parentId,
+  surveyAnswers.parentId,
+  reportShares.recipientId,
 ];
 
 /** Pending requests, the most urgent first. `personId` and `schoolId` are the platform's ids. */
@@ -68,6 +75,9 @@ export function completeDeletion(ownerDb: OwnerDb, personId: string): Promise<vo
     });
     for (const column of ERASED_REFERENCES) {
       await transaction.delete(column.table).where(eq(column, user.id));
+    }
+    if (user.role === "parent") {
+      await transaction.delete(meetingRequests).where(eq(meetingRequests.senderId, user.id));
     }
   });
 }
