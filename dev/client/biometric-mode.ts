@@ -1,4 +1,11 @@
-export const BIOMETRIC_MODES = ["absent", "succeed", "fail", "refused", "notEnrolled"] as const;
+export const BIOMETRIC_MODES = [
+  "absent",
+  "succeed",
+  "fail",
+  "refused",
+  "notEnrolled",
+  "unanswered",
+] as const;
 export type BiometricMode = (typeof BIOMETRIC_MODES)[number];
 
 /** In localStorage, so that the mode survives the reload that stands for a launch. */

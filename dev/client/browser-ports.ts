@@ -1,16 +1,15 @@
 import type { BiometricAvailability, BiometricResult, DevicePorts } from "../../src/device/ports";
 import { type BiometricMode, getBiometricMode } from "./biometric-mode";
 
-const PROMPT_DURATION_MS = 700;
-
 const BIOMETRIC_BEHAVIOUR: Record<
   BiometricMode,
-  { availability: BiometricAvailability; result: BiometricResult }
+  { availability: BiometricAvailability; result?: BiometricResult }
 > = {
   absent: { availability: "noHardware", result: "failed" },
   succeed: { availability: "available", result: "success" },
   fail: { availability: "available", result: "failed" },
   refused: { availability: "available", result: "denied" },
+  unanswered: { availability: "available" },
   notEnrolled: { availability: "notEnrolled", result: "failed" },
 };
 
@@ -27,9 +26,10 @@ export const browserPorts: DevicePorts = {
   biometrics: {
     getAvailability: () => Promise.resolve(getBehaviour().availability),
     promptUser: () =>
-      new Promise((resolve) =>
-        setTimeout(() => resolve(getBehaviour().result), PROMPT_DURATION_MS),
-      ),
+      new Promise((resolve) => {
+        const { result } = getBehaviour();
+        if (result) resolve(result);
+      }),
   },
   shareFile: ({ fileName, mediaType, base64 }) => {
     Object.assign(document.createElement("a"), {

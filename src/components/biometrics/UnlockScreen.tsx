@@ -18,6 +18,7 @@ export function UnlockScreen() {
         title={t("biometrics.lockedTitle")}
         text={t("biometrics.lockedText")}
       />
+      <Button label={t("biometrics.unlock")} onPress={unlockSession} />
       <Button
         variant="secondary"
         label={t("biometrics.useCode")}

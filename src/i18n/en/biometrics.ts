@@ -3,6 +3,7 @@ export const biometrics = {
   welcomeBack: "Welcome back",
   lockedTitle: "Waymark is locked",
   lockedText: "Use your face or fingerprint to open it.",
+  unlock: "Unlock",
   useCode: "Use my privacy code",
   tryAgain: "Try biometrics again",
   offerTitle: "Turn on biometric sign-in?",

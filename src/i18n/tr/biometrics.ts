@@ -5,6 +5,7 @@ export const biometrics: typeof english = {
   welcomeBack: "Tekrar hoş geldiniz",
   lockedTitle: "Waymark kilitli",
   lockedText: "Açmak için yüzünüzü ya da parmak izinizi kullanın.",
+  unlock: "Kilidi aç",
   useCode: "Gizlilik kodumu kullan",
   tryAgain: "Biyometriyi yeniden dene",
   offerTitle: "Biyometrik giriş açılsın mı?",
