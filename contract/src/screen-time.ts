@@ -1,11 +1,17 @@
 import * as z from "zod";
 
+import type { LocalisedText } from "./locale";
 import { withMessage } from "./validation";
 
 export const SCREEN_TIME_CATEGORIES = ["games", "social", "video", "study"] as const;
 export type ScreenTimeCategory = (typeof SCREEN_TIME_CATEGORIES)[number];
 
 export const MAX_DAILY_HOURS = 24;
+
+export const TOTAL_HOURS_MESSAGE: LocalisedText = {
+  en: "The total must be 24 hours or less.",
+  tr: "Toplam en fazla 24 saat olmalı.",
+};
 
 const HOURS_PATTERN = /^\d*(\.\d{0,2})?$/;
 
@@ -40,10 +46,7 @@ const hoursInputSchema = z
 export const surveyAnswerInputSchema = z.object({
   hoursByCategory: createCategorySchema(hoursInputSchema).refine(
     (hoursByCategory) => sumHours(Object.values(hoursByCategory)) <= MAX_DAILY_HOURS,
-    withMessage({
-      en: "The total must be 24 hours or less.",
-      tr: "Toplam en fazla 24 saat olmalı.",
-    }),
+    withMessage(TOTAL_HOURS_MESSAGE),
   ),
   bedtimeUse: z.boolean(),
 });

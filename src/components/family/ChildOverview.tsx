@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { getFirstName } from "../../utils/names";
 import { openStudentScreen } from "../../utils/navigation";
+import { LatestAlerts } from "../alerts/LatestAlerts";
 import { LatestReports } from "../reports/LatestReports";
 import { AskToMeetRow } from "../requests/AskToMeetRow";
 import { ResultsVisibility } from "../results/ResultsVisibility";
 import { RiskCard } from "../risk/RiskCard";
+import { SurveyBanner } from "../surveys/SurveyBanner";
 import { IconTile } from "../ui/IconTile";
 import { Row } from "../ui/Row";
 import { RowGroup } from "../ui/RowGroup";
@@ -23,11 +25,13 @@ export function ChildOverview({ child }: { child: ChildSummary }) {
   return (
     <>
       <RiskCard history={child.recentRisk} hasChart={false} />
+      <LatestAlerts alerts={child.latestAlerts} />
       <LatestReports
         studentId={child.id}
         studentName={child.displayName}
         reports={child.latestReports}
       />
+      {child.unansweredSurvey && <SurveyBanner survey={child.unansweredSurvey} />}
       <SectionHeader title={t("family.moreAbout", { name: getFirstName(child.displayName) })} />
       <RowGroup>
         {DETAIL_LINKS.map(({ screen, icon, tone }) => (

@@ -1,1 +1,36 @@
-export const alerts = {};
+export const alerts = {
+  title: "Alerts",
+  alert: "Alert",
+  kinds: { recommendation: "Recommendation", warning: "Warning" },
+  new: "New",
+  notAcknowledged: "Not acknowledged",
+  unread: "Unread",
+  acknowledged: "Acknowledged",
+  toAcknowledge: "To acknowledge",
+  acknowledge: "Acknowledge",
+  acknowledgeHint: "Acknowledging tells the guidance unit that you have taken note of this.",
+  acknowledgedToast: "Acknowledged. Thank you.",
+  youAcknowledged: "You acknowledged this",
+  readAt: "Read {{time}}",
+  acknowledgedAt: "Acknowledged {{time}}",
+  acknowledgedCount_one: "{{acknowledgedCount}} of {{count}} parent acknowledged",
+  acknowledgedCount_other: "{{acknowledgedCount}} of {{count}} parents acknowledged",
+  emptyTitle: "No alerts.",
+  emptyText: "Recommendations and warnings from the guidance unit appear here.",
+  parentVisibility:
+    "Seen by the parents it was sent to and the guidance unit, who also see when you read it.",
+  staffVisibility: "Seen by its recipients and the school’s counsellors, not by the student.",
+  fields: {
+    recipients: "Recipients",
+    kind: "Send as",
+    title: "Subject (optional)",
+    text: "Message",
+  },
+  kindHints: {
+    recommendation: "Parents see it the next time they open the app.",
+    warning: "Parents also get an e-mail or SMS that says only that a message is waiting.",
+  },
+  editHint: "A changed alert is unread again, and its recipients acknowledge it anew.",
+  noParentsTitle: "No parent is linked.",
+  noParentsText: "Ask the school office to link a parent to this student.",
+};

@@ -1,3 +1,36 @@
 import type { surveys as english } from "../en/surveys";
 
-export const surveys: typeof english = {};
+export const surveys: typeof english = {
+  title: "Anketler",
+  survey: "Ekran süresi anketi",
+  screenTime: "Ekran süresi",
+  bannerText: "Son gün {{day}} · bir dakika",
+  states: { upcoming: "açılış {{day}}", open: "son gün {{day}}", closed: "kapandı: {{day}}" },
+  toAnswer: "Yanıt bekliyor",
+  answered: "Yanıtlandı",
+  notAnswered: "Yanıtlanmadı",
+  emptyTitle: "Anket yok.",
+  emptyText: "Rehberlik servisi çocuğunuzun ekran süresini sorduğunda anket burada görünür.",
+  usualDay: "Sıradan bir okul gününde",
+  categories: { games: "Oyun", social: "Sosyal medya", video: "Video", study: "Ders" },
+  hourUnit: "sa",
+  hoursLabel: "{{category}}, saat",
+  decrement: "{{category}}, yarım saat azalt",
+  increment: "{{category}}, yarım saat artır",
+  total: "Toplam",
+  bedtimeUse: "Yatma saatinde cihaz kullanıyor",
+  submit: "Gönder",
+  submitted: "Teşekkür ederiz. Yanıtınız kaydedildi.",
+  editableHint: "Yanıtladınız. Anket kapanana kadar yanıtınızı değiştirebilirsiniz.",
+  notOpenTitles: { upcoming: "Bu anket henüz açılmadı.", closed: "Bu anket kapandı." },
+  notOpenText: "Yanıtlar yalnızca {{openFrom}} ile {{openTo}} arasında verilir ve değiştirilir.",
+  parentVisibility: "Yalnızca siz ve rehberlik servisi görür.",
+  staffVisibility: "Her veli yalnızca kendi yanıtını, rehber öğretmenler ise tümünü görür.",
+  explanation:
+    "Bağlı velilere çocuklarının oyun, sosyal medya, video ve ders için günde kaç saat harcadığı ve yatma saatinde cihaz kullanıp kullanmadığı sorulur.",
+  fields: { openFrom: "İlk gün", openTo: "Son gün" },
+  window: "{{openFrom}} – {{openTo}}",
+  overTime: "Günlük ekran süresi, saat",
+  chart: "Zaman içinde ekran süresi. {{points}}",
+  chartHint: "Her nokta veli yanıtlarının ortalamasıdır. Sayılar en son ankete aittir.",
+};

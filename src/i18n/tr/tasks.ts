@@ -1,3 +1,35 @@
 import type { tasks as english } from "../en/tasks";
 
-export const tasks: typeof english = {};
+export const tasks: typeof english = {
+  title: "Görevler",
+  kinds: { task: "Görev", recommendation: "Öneri" },
+  statuses: { open: "Açık", done: "Tamamlandı" },
+  filter: "Göster",
+  due: "Son gün {{day}}",
+  doneOn: "Tamamlandı: {{day}}",
+  overdue: "Gecikti",
+  emptyTitle: "Görev yok.",
+  emptyText: {
+    open: "Rehberlik servisi sana bir görev ya da öneri gönderdiğinde burada görünür.",
+    done: "Tamamladığın görevler buraya taşınır.",
+  },
+  note: "Notun",
+  noteHint: "İsteğe bağlı. Nasıl geçti?",
+  markDone: "Tamamladım",
+  markedDone: "Tamamlandı olarak işaretlendi.",
+  saveNote: "Notu kaydet",
+  noteSaved: "Not kaydedildi.",
+  undo: "Tamamlanmadı olarak işaretle",
+  undone: "Açık görevlerine geri taşındı.",
+  studentVisibility: "Yalnızca sen ve rehberlik servisi görür.",
+  staffVisibility: "Öğrenci ve okulun rehber öğretmenleri görür.",
+  fields: {
+    kind: "Tür",
+    title: "Başlık",
+    detail: "Ayrıntılar (isteğe bağlı)",
+    dueDate: "Son gün (isteğe bağlı)",
+  },
+  notDone: "Henüz tamamlanmadı",
+  noNote: "Öğrenci not bırakmadı.",
+  quotedNote: "“{{note}}”",
+};

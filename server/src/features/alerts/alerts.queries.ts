@@ -81,7 +81,7 @@ export function listCaseAlerts(caseId: string) {
   return caseAlertListQuery.execute({ caseId });
 }
 
-async function listAlertPage(condition: SQL, cursor: string | undefined) {
+export async function listAlertPage(condition: SQL | undefined, cursor: string | undefined) {
   const page = buildPageClauses({ sortColumn: alerts.createdAt, idColumn: alerts.id, cursor });
   const rows = await selectAlerts()
     .where(and(condition, page.afterCursor))

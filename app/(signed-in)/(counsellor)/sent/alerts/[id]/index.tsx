@@ -1,0 +1,1 @@
+export { AlertOutcomeScreen as default } from "../../../../../../src/components/alerts/AlertOutcomeScreen";

@@ -1,0 +1,1 @@
+export { SentAlertListScreen as default } from "../../../../../src/components/alerts/SentAlertListScreen";

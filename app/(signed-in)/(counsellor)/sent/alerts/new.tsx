@@ -1,0 +1,1 @@
+export { NewAlertScreen as default } from "../../../../../src/components/alerts/NewAlertScreen";

@@ -1,0 +1,1 @@
+export { SurveyOutcomeScreen as default } from "../../../../../../src/components/surveys/SurveyOutcomeScreen";

@@ -1,0 +1,1 @@
+export { SentSurveyListScreen as default } from "../../../../../src/components/surveys/SentSurveyListScreen";

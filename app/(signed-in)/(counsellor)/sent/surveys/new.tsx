@@ -1,0 +1,1 @@
+export { NewSurveyScreen as default } from "../../../../../src/components/surveys/NewSurveyScreen";

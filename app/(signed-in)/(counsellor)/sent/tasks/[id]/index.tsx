@@ -1,0 +1,1 @@
+export { TaskOutcomeScreen as default } from "../../../../../../src/components/tasks/TaskOutcomeScreen";

@@ -1,0 +1,1 @@
+export { SentTaskListScreen as default } from "../../../../../src/components/tasks/SentTaskListScreen";

@@ -1,0 +1,1 @@
+export { SurveyListScreen as default } from "../../../../src/components/surveys/SurveyListScreen";

@@ -1,0 +1,1 @@
+export { TaskListScreen as default } from "../../../../src/components/tasks/TaskListScreen";

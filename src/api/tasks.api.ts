@@ -1,0 +1,5 @@
+import { taskEndpoints } from "@waymark/contract/tasks";
+
+import { bindEndpoints } from "./client";
+
+export const tasksApi = bindEndpoints(taskEndpoints);

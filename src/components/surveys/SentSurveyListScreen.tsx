@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { useSurveys } from "../../hooks/surveys.hooks";
+import { SentListScreen } from "../sent/SentListScreen";
+import { SurveyRow } from "./SurveyRow";
+
+export function SentSurveyListScreen() {
+  const { studentId, name } = useLocalSearchParams<{ studentId: string; name?: string }>();
+  return (
+    <SentListScreen
+      kind="survey"
+      studentName={name}
+      read={useSurveys(studentId)}
+      renderRow={(survey) => <SurveyRow survey={survey} />}
+    />
+  );
+}

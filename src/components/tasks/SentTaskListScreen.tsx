@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { useTasks } from "../../hooks/tasks.hooks";
+import { SentListScreen } from "../sent/SentListScreen";
+import { TaskRow } from "./TaskRow";
+
+export function SentTaskListScreen() {
+  const { studentId, name } = useLocalSearchParams<{ studentId: string; name?: string }>();
+  return (
+    <SentListScreen
+      kind="task"
+      studentName={name}
+      read={useTasks(studentId)}
+      renderRow={(task) => <TaskRow task={task} />}
+    />
+  );
+}
