@@ -4,12 +4,23 @@ import type { AddressInfo } from "node:net";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
+import type { TlsIdentity } from "../../server/src/http/create-server";
 import type { Inbox } from "./inbox";
 import { LOOPBACK, type StandIn } from "./stand-in";
 
-export async function startMailServer(inbox: Inbox, port = 0): Promise<StandIn> {
+interface MailServerOptions {
+  port?: number;
+  /** Makes the server offer STARTTLS. */
+  tlsIdentity?: TlsIdentity;
+}
+
+export async function startMailServer(
+  inbox: Inbox,
+  { port = 0, tlsIdentity }: MailServerOptions = {},
+): Promise<StandIn> {
   const smtpServer = new SMTPServer({
-    disabledCommands: ["AUTH", "STARTTLS"],
+    ...tlsIdentity,
+    disabledCommands: tlsIdentity ? ["AUTH"] : ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
     onConnect: (_session, callback) =>

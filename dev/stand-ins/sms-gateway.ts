@@ -1,5 +1,6 @@
 import express, { text } from "express";
 
+import type { TlsIdentity } from "../../server/src/http/create-server";
 import type { Inbox } from "./inbox";
 import { serveOnLoopback, type StandIn } from "./stand-in";
 
@@ -7,7 +8,7 @@ const USERNAME = "waymark";
 const PASSWORD = "gateway-password";
 
 /** Answers as Kannel's `sendsms` does, including garbling text that is not declared as Unicode. */
-export async function startSmsGateway(inbox: Inbox): Promise<StandIn> {
+export async function startSmsGateway(inbox: Inbox, tlsIdentity?: TlsIdentity): Promise<StandIn> {
   const gateway = express().post("/cgi-bin/sendsms", text(), (request, response) => {
     const to = request.get("X-Kannel-To") ?? "";
     if (
@@ -30,6 +31,6 @@ export async function startSmsGateway(inbox: Inbox): Promise<StandIn> {
     });
     return response.sendStatus(202);
   });
-  const { url, close } = await serveOnLoopback(gateway);
+  const { url, close } = await serveOnLoopback(gateway, tlsIdentity);
   return { url: `${url}/cgi-bin/sendsms?username=${USERNAME}&password=${PASSWORD}`, close };
 }

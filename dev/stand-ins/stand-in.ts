@@ -1,5 +1,6 @@
-import { createServer, type RequestListener } from "node:http";
+import type { RequestListener } from "node:http";
 
+import { createHttpServer, type TlsIdentity } from "../../server/src/http/create-server";
 import { startListening } from "../../server/src/http/listen";
 
 export const LOOPBACK = "127.0.0.1";
@@ -9,7 +10,11 @@ export interface StandIn {
   close: () => Promise<void>;
 }
 
-export async function serveOnLoopback(handleRequest: RequestListener): Promise<StandIn> {
-  const { port, close } = await startListening(createServer(handleRequest), 0, LOOPBACK);
-  return { url: `http://${LOOPBACK}:${port}`, close };
+export async function serveOnLoopback(
+  handleRequest: RequestListener,
+  tlsIdentity?: TlsIdentity,
+): Promise<StandIn> {
+  const server = createHttpServer(handleRequest, tlsIdentity);
+  const { port, close } = await startListening(server, 0, LOOPBACK);
+  return { url: `${tlsIdentity ? "https" : "http"}://${LOOPBACK}:${port}`, close };
 }

@@ -1,35 +1,59 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
+import type { Logger } from "pino";
 
 import { createApp } from "./app";
-import { assertSecretMatches } from "./db/migrate";
+import { assertDatabaseReady } from "./db/verify";
 import { createDependencies } from "./dependencies";
 import { JOBS } from "./features/jobs";
+import { createHttpServer, readTlsIdentity } from "./http/create-server";
 import { startListening } from "./http/listen";
+import { getLoadedCatalogue } from "./intake/occupations/catalogue-store";
 import { startWorker } from "./jobs/worker";
 import { createLogger } from "./logger";
-import { exitWithError } from "./operator-error";
-import { readSettings } from "./settings";
+import { describeFailure, exitWithError, OperatorError } from "./operator-error";
+import { readServerSettings } from "./settings";
 
 /** Longer than the AI timeout, so that every request in flight can finish. */
-const SHUTDOWN_GRACE_MS = 25_000;
+const REQUEST_GRACE_MS = 25_000;
+const SHUTDOWN_TIMEOUT_MS = 29_000;
+
+/** The handlers stay registered, because npm repeats a signal that its child also received. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
+}
+
+function abortProcess(logger: Logger, reason: string, error?: unknown): never {
+  logger.fatal({ err: error }, reason);
+  process.exit(1);
+}
 
 async function runServer(): Promise<void> {
-  const settings = readSettings(process.env);
   const logger = createLogger("info");
-  const dependencies = createDependencies(settings, logger);
-  await assertSecretMatches(dependencies.ownerDb, dependencies.hasher);
+  // Node's own report would print the error's message, which can quote user data.
+  process.on("uncaughtException", (error) => abortProcess(logger, "uncaught exception", error));
 
-  const worker = await startWorker(JOBS, dependencies);
-  const listener = await startListening(
-    createServer(createApp(dependencies)),
-    settings.PORT,
-    settings.HOST,
+  const settings = readServerSettings(process.env);
+  const tlsIdentity = await readTlsIdentity(settings);
+  const dependencies = createDependencies(settings, logger);
+  await assertDatabaseReady(dependencies);
+  if (!(await getLoadedCatalogue(dependencies.ownerDb))) {
+    logger.warn(
+      "no occupation catalogue is loaded: run `npm run admin -- occupations import PATH`",
+    );
+  }
+
+  const server = createHttpServer(createApp(dependencies), tlsIdentity);
+  const stopSignal = waitForStopSignal();
+  const listener = await startListening(server, settings.PORT, settings.HOST).catch(
+    (error: unknown) => {
+      throw new OperatorError(`Can't listen on HOST and PORT: ${describeFailure(error)}`);
+    },
   );
+  const worker = await startWorker(JOBS, dependencies);
   logger.info({ host: settings.HOST, port: listener.port }, "listening");
 
-  await Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
-  await Promise.all([listener.close(SHUTDOWN_GRACE_MS), worker.stop()]);
+  logger.info({ signal: await stopSignal }, "stopping");
+  setTimeout(() => abortProcess(logger, "shutdown timed out"), SHUTDOWN_TIMEOUT_MS).unref();
+  await Promise.all([listener.close(REQUEST_GRACE_MS), worker.stop()]);
   await dependencies.close();
 }
 

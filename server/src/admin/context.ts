@@ -1,15 +1,15 @@
+import { assertDatabaseReady } from "../db/verify";
 import { createDependencies, type Dependencies } from "../dependencies";
-import { assertSecretMatches } from "../db/migrate";
 import { createLogger } from "../logger";
 import { readSettings } from "../settings";
 
 type Operation = (dependencies: Dependencies) => Promise<void>;
 
-export async function runWithDependencies(operation: Operation): Promise<void> {
-  const dependencies = createDependencies(
-    readSettings(process.env),
-    createLogger("error", process.stderr),
-  );
+export async function runWithDependencies(
+  operation: Operation,
+  settings = readSettings(process.env),
+): Promise<void> {
+  const dependencies = createDependencies(settings, createLogger("error", process.stderr));
   try {
     await operation(dependencies);
   } finally {
@@ -20,7 +20,7 @@ export async function runWithDependencies(operation: Operation): Promise<void> {
 /** Runs a command's action against a migrated database whose secret matches. */
 export function runCommand(operation: Operation): Promise<void> {
   return runWithDependencies(async (dependencies) => {
-    await assertSecretMatches(dependencies.ownerDb, dependencies.hasher);
+    await assertDatabaseReady(dependencies);
     await operation(dependencies);
   });
 }

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 
-import { type ClientBase, escapeIdentifier, escapeLiteral } from "pg";
+import { type ClientBase, escapeIdentifier, escapeLiteral, type Pool } from "pg";
 
 import type { Hasher } from "../hasher";
 
@@ -36,6 +36,11 @@ export function buildRestrictedUrl(databaseUrl: string, hasher: Hasher): string 
   url.searchParams.set("user", roleName);
   url.searchParams.set("password", hasher.deriveRolePassword(roleName));
   return url.href;
+}
+
+/** Rejects unless the restricted login can connect and holds its grants. */
+export async function probeRestrictedLogin(restrictedPool: Pool): Promise<void> {
+  await restrictedPool.query("select id from schools limit 0");
 }
 
 /** Creates the restricted login if needed and grants it the commands that have a policy. */

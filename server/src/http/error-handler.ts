@@ -2,6 +2,7 @@ import type { ErrorBody } from "@waymark/contract/common";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 
+import { isDatabaseUnavailable } from "../db/availability";
 import { findDatabaseError } from "../db/errors";
 import { InvalidSessionError } from "../db/scope";
 import {
@@ -12,6 +13,7 @@ import {
   INTERNAL_ERROR,
   INVALID_VALUE,
   MALFORMED_REQUEST,
+  SERVICE_UNAVAILABLE,
   UNAUTHENTICATED,
 } from "./errors";
 import { getRequestLocale } from "./request";
@@ -23,6 +25,7 @@ const SQLSTATE_CLASS_DATA_EXCEPTION = "22";
 export function classifyError(error: unknown): ErrorDefinition {
   if (error instanceof HttpError) return error.definition;
   if (error instanceof InvalidSessionError) return UNAUTHENTICATED;
+  if (isDatabaseUnavailable(error)) return SERVICE_UNAVAILABLE;
 
   const sqlState = findDatabaseError(error)?.code;
   if (sqlState === SQLSTATE_INSUFFICIENT_PRIVILEGE) return ACCESS_DENIED;
@@ -38,7 +41,7 @@ export function classifyError(error: unknown): ErrorDefinition {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const { status, code, reason } = classifyError(error);
-    if (status === 500) logger.error({ err: error }, "request failed");
+    if (status >= 500) logger.error({ err: error, code }, "request failed");
 
     const retryAfterSeconds = error instanceof HttpError ? error.retryAfterSeconds : undefined;
     if (retryAfterSeconds !== undefined) response.set("Retry-After", String(retryAfterSeconds));

@@ -25,6 +25,11 @@ export const MALFORMED_REQUEST = defineError(400, "malformed_request", {
   tr: "İstek okunamadı. Geçerli bir adrese geçerli JSON gönderin.",
 });
 
+export const HTTPS_REQUIRED = defineError(400, "https_required", {
+  en: "This server answers only over HTTPS.",
+  tr: "Bu sunucu yalnızca HTTPS üzerinden yanıt verir.",
+});
+
 export const UNAUTHENTICATED = defineError(401, "unauthenticated", {
   en: "Your session has ended. Sign in again.",
   tr: "Oturumunuz sona erdi. Yeniden giriş yapın.",
@@ -64,4 +69,9 @@ export const RATE_LIMITED = defineError(429, "rate_limited", {
 export const INTERNAL_ERROR = defineError(500, "internal_error", {
   en: "Something went wrong on our side. Try again.",
   tr: "Bizim tarafımızda bir sorun oluştu. Yeniden deneyin.",
+});
+
+export const SERVICE_UNAVAILABLE = defineError(503, "service_unavailable", {
+  en: "Waymark is unavailable just now. Try again in a moment.",
+  tr: "Waymark şu anda kullanılamıyor. Birazdan yeniden deneyin.",
 });

@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 import type { RequestHandler } from "express";
 import type { Logger } from "pino";
 
+import { requestIdStorage } from "../logger";
+
 /** Logs the route's pattern and never the URL, headers or body, which can hold personal data. */
 export function logRequests(logger: Logger): RequestHandler {
   return (request, response, next) => {
@@ -18,6 +20,6 @@ export function logRequests(logger: Logger): RequestHandler {
         durationMs: Math.round(performance.now() - startTime),
       });
     });
-    next();
+    requestIdStorage.run(requestId, next);
   };
 }

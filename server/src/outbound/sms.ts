@@ -1,8 +1,12 @@
 import axios from "axios";
 
+import { RecipientRefusedError } from "./recipient-refused-error";
+
 const GATEWAY_TIMEOUT_MS = 10_000;
 const UCS2_CODING = "2";
 const VALIDITY_MINUTES = "5";
+const STATUS_ACCEPTED = 202;
+const STATUS_BAD_RECEIVER = 400;
 
 export interface SmsClient {
   /** `to` is an E.164 number. */
@@ -13,10 +17,9 @@ export interface SmsClient {
 export function createKannelClient(gatewayUrl: string, from: string): SmsClient {
   const { origin, pathname, username, password, searchParams } = new URL(gatewayUrl);
   const gateway = axios.create({
-    timeout: GATEWAY_TIMEOUT_MS,
     maxRedirects: 0,
     proxy: false,
-    validateStatus: (status) => status === 202,
+    validateStatus: (status) => status === STATUS_ACCEPTED || status === STATUS_BAD_RECEIVER,
     headers: {
       // Without the charset and the coding, Kannel garbles Turkish letters and still answers 202.
       "Content-Type": "text/plain; charset=UTF-8",
@@ -29,7 +32,13 @@ export function createKannelClient(gatewayUrl: string, from: string): SmsClient 
   });
   return {
     sendSms: async ({ to, text }) => {
-      await gateway.post(origin + pathname, text, { headers: { "X-Kannel-To": to } });
+      const { status } = await gateway.post(origin + pathname, text, {
+        headers: { "X-Kannel-To": to },
+        signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
+      });
+      if (status === STATUS_BAD_RECEIVER) {
+        throw new RecipientRefusedError("The SMS gateway refused the number.");
+      }
     },
   };
 }
