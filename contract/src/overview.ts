@@ -16,7 +16,7 @@ const groupSummarySchema = z.object({
   bandHistory: z.array(bandCountsSchema),
   /** Means of each student's latest SEL result. A competency with no scores is absent. */
   selAverages: z.partialRecord(z.enum(SEL_COMPETENCIES), z.number()),
-  /** Surveys opened in the last `SURVEY_PERIOD_DAYS` days, and those that a parent answered. */
+  /** Surveys open in the last `SURVEY_PERIOD_DAYS` days, and those that a parent answered. */
   surveyCount: z.int(),
   answeredSurveyCount: z.int(),
   /** Cases that are not closed. */

@@ -6,8 +6,8 @@ import { useMe } from "../../hooks/me.hooks";
 const HOME_PATHS: Record<Role, string> = {
   student: "/student/results",
   parent: "/parent/children",
-  teacher: "/staff/classes",
-  counsellor: "/staff/classes",
+  teacher: "/staff/today",
+  counsellor: "/staff/today",
 };
 
 export function HomeRedirect() {

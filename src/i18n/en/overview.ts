@@ -1,1 +1,27 @@
-export const overview = {};
+export const overview = {
+  title: "School overview",
+  byGrade: "By grade",
+  byClass: "By class",
+  noGrade: "No grade on file",
+  noClass: "No home class",
+  students: "Students",
+  openCases: "Open cases",
+  surveys: "Surveys",
+  surveysAnswered: "{{answeredCount}} of {{totalCount}} answered",
+  noSurveys: "None opened",
+  withoutIndex: "{{studentCount}} with no index",
+  bandHistory: "Risk bands over time",
+  bandCounts: {
+    low: "{{studentCount}} low",
+    medium: "{{studentCount}} medium",
+    high: "{{studentCount}} high",
+  },
+  noBands: "Bands appear once the school has sent attendance, grades and SEL results.",
+  selAverages: "SEL averages",
+  noSel: "Nobody here has an SEL result yet.",
+  openCaseCount_one: "1 open case",
+  openCaseCount_other: "{{count}} open cases",
+  seeStudents: "See the students",
+  explanation:
+    "Each month shows every student’s latest index at its end. Surveys are those open in the last {{days}} days. Only the guidance unit sees this.",
+};

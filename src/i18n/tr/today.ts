@@ -1,3 +1,32 @@
 import type { today as english } from "../en/today";
 
-export const today: typeof english = {};
+export const today: typeof english = {
+  title: "Bugün",
+  guidance: "Rehberlik",
+  requests_one: "Talep",
+  requests_other: "Talep",
+  openCases_one: "Açık vaka",
+  openCases_other: "Açık vaka",
+  warnings_one: "Uyarı",
+  warnings_other: "Uyarı",
+  plans_one: "Plan",
+  plans_other: "Plan",
+  referrals_one: "Talep",
+  referrals_other: "Talep",
+  toDo: "Yapılacak",
+  overdueCount_zero: "Geciken iş yok",
+  overdueCount_one: "1 iş gecikti",
+  overdueCount_other: "{{count}} iş gecikti",
+  unanswered: "Yanıtsız",
+  dueForReview: "Zamanı geldi",
+  noMeetings: "Bugün görüşmeniz yok.",
+  actionItems: "Yapacaklarınız",
+  planReviews: "Değerlendirilecek planlar",
+  allCount: "Tümü ({{totalCount}})",
+  referHint: "Gözlemlerinizi rehberlik servisine iletin",
+  overviewHint: "Düzeye ve şubeye göre risk, SDÖ, anketler ve vakalar",
+  warningsTitle: "Yanıtsız uyarılar",
+  warningsPeriod: "Son {{days}} gün",
+  warningsText: "Bir uyarı, öğrencinin velilerinden biri onaylayana kadar listede kalır.",
+  noWarnings: "Veli onayı bekleyen uyarı yok.",
+};

@@ -9,11 +9,9 @@ const INPUT_NAMES: Record<RiskInputName, LocalisedText> = {
   selAvg: { en: "SEL", tr: "SDÖ" },
 };
 
-/** Rounding down keeps an attendance of 89.96, which is flagged, from reading as 90. */
-const NUMBER_OPTIONS = { maximumFractionDigits: 1, roundingMode: "floor" } as const;
 const NUMBER_FORMATS: Record<Locale, Intl.NumberFormat> = {
-  en: new Intl.NumberFormat("en", NUMBER_OPTIONS),
-  tr: new Intl.NumberFormat("tr", NUMBER_OPTIONS),
+  en: new Intl.NumberFormat("en", { maximumSignificantDigits: 3 }),
+  tr: new Intl.NumberFormat("tr", { maximumSignificantDigits: 3 }),
 };
 
 /** A fall in grades is given on the school's `gradeScale`. */
@@ -22,7 +20,8 @@ export function describeReason(reason: Reason, locale: Locale, gradeScale: numbe
   switch (reason.kind) {
     case "underCritical":
     case "underTarget": {
-      const percent = numberFormat.format(reason.value);
+      // Rounding down keeps 89.96, which is flagged, from reading as 90.
+      const percent = numberFormat.format(Math.floor(reason.value * 10) / 10);
       return { en: `Attendance ${percent}%`, tr: `Devam %${percent}` }[locale];
     }
     case "underPassMark":

@@ -1,3 +1,8 @@
-import type { Route } from "../../http/route";
+import { overviewEndpoints } from "@waymark/contract/overview";
 
-export const overviewRoutes: Route[] = [];
+import { defineRoute } from "../../http/route";
+import { getOverview } from "./overview.service";
+
+export const overviewRoutes = [
+  defineRoute(overviewEndpoints.getOverview, ({ actor }) => getOverview(actor)),
+];

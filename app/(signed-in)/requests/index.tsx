@@ -1,0 +1,1 @@
+export { RequestListScreen as default } from "../../../src/components/requests/RequestListScreen";

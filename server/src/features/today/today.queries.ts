@@ -1,0 +1,37 @@
+import { WARNING_PERIOD_DAYS } from "@waymark/contract/today";
+import { subDays } from "date-fns/subDays";
+import { and, eq, gte, isNotNull, ne, notExists } from "drizzle-orm";
+
+import { matchAll } from "../../db/policies";
+import { alertRecipients, alerts } from "../../db/schema/alerts";
+import { cases } from "../../db/schema/cases";
+import { type Actor, db } from "../../db/scope";
+import { listAlertPage } from "../alerts/alerts.queries";
+
+const acknowledgementsOfAlert = db
+  .select({ alertId: alertRecipients.alertId })
+  .from(alertRecipients)
+  .where(and(eq(alertRecipients.alertId, alerts.id), isNotNull(alertRecipients.acknowledgedAt)));
+
+const isUnacknowledgedWarning = ({ schoolId }: Actor, now: Date) =>
+  matchAll(
+    eq(alerts.schoolId, schoolId),
+    eq(alerts.kind, "warning"),
+    gte(alerts.createdAt, subDays(now, WARNING_PERIOD_DAYS)),
+    notExists(acknowledgementsOfAlert),
+  );
+
+export function listUnacknowledgedWarnings(actor: Actor, now: Date, cursor: string | undefined) {
+  return listAlertPage(isUnacknowledgedWarning(actor, now), cursor);
+}
+
+export function countUnacknowledgedWarnings(actor: Actor, now: Date): Promise<number> {
+  return db.$count(alerts, isUnacknowledgedWarning(actor, now));
+}
+
+export function countOwnOpenCases({ id, schoolId }: Actor): Promise<number> {
+  return db.$count(
+    cases,
+    and(eq(cases.schoolId, schoolId), eq(cases.ownerId, id), ne(cases.status, "closed")),
+  );
+}

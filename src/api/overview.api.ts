@@ -1,0 +1,5 @@
+import { overviewEndpoints } from "@waymark/contract/overview";
+
+import { bindEndpoints } from "./client";
+
+export const overviewApi = bindEndpoints(overviewEndpoints);

@@ -1,0 +1,5 @@
+import { todayEndpoints } from "@waymark/contract/today";
+
+import { bindEndpoints } from "./client";
+
+export const todayApi = bindEndpoints(todayEndpoints);

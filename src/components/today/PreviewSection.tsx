@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RowGroup } from "../ui/RowGroup";
+import { SectionHeader } from "../ui/SectionHeader";
+
+interface Props<Item> {
+  title: string;
+  /** The route of the whole list. */
+  listPath: string;
+  preview: { items: Item[]; totalCount: number };
+  renderRow: (item: Item) => ReactElement;
+  /** Without it, an empty section is hidden. */
+  emptyText?: string;
+}
+
+export function PreviewSection<Item>({
+  title,
+  listPath,
+  preview,
+  renderRow,
+  emptyText,
+}: Props<Item>) {
+  const { t } = useTranslation();
+  const { items, totalCount } = preview;
+  if (totalCount === 0 && !emptyText) return null;
+  return (
+    <>
+      <SectionHeader
+        title={title}
+        action={{
+          label: totalCount > 0 ? t("today.allCount", { totalCount }) : t("common.seeAll"),
+          onPress: () => router.navigate(listPath),
+        }}
+      />
+      <RowGroup emptyText={emptyText}>{items.map(renderRow)}</RowGroup>
+    </>
+  );
+}
