@@ -1,3 +1,17 @@
-import type { DemoContext } from "./context";
+import { and, eq, ne } from "drizzle-orm";
 
-export async function seedFamilyRecords(_context: DemoContext): Promise<void> {}
+import { cases } from "../../server/src/db/schema/cases";
+import { seedAlerts } from "./alerts";
+import type { DemoContext } from "./context";
+import { seedSurveys } from "./surveys";
+import { seedTasks } from "./tasks";
+
+export async function seedFamilyRecords(context: DemoContext): Promise<void> {
+  const [activeCase] = await context.ownerDb
+    .select({ id: cases.id })
+    .from(cases)
+    .where(and(eq(cases.studentId, context.getId("student")), ne(cases.status, "closed")));
+  await seedTasks(context, activeCase?.id);
+  await seedAlerts(context, activeCase?.id);
+  await seedSurveys(context);
+}
