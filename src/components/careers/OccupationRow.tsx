@@ -1,10 +1,12 @@
 import type { OccupationSummary } from "@waymark/contract/careers";
 import { router } from "expo-router";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../hooks/me.hooks";
+import { capitaliseText, joinDetails } from "../../utils/format";
 import { Row } from "../ui/Row";
 import { BookmarkButton } from "./BookmarkButton";
-import { describeOccupation } from "./career-text";
 import { ScoreBadge } from "./ScoreBadge";
 
 /** The route parameters that name the student when a counsellor is looking. */
@@ -15,13 +17,19 @@ interface Props {
   studentParams?: StudentParams;
 }
 
-export function OccupationRow({ occupation, studentParams }: Props) {
+/** Memoised, because the list renders again for each letter typed in the search box. */
+export const OccupationRow = memo(function OccupationRow({ occupation, studentParams }: Props) {
+  const { t, i18n } = useTranslation();
   const isStudent = useMe().role === "student";
-  const { occupationCode, title, score } = occupation;
+  const { occupationCode, title, score, mainInterests, studyLevel } = occupation;
+  const areaNames = mainInterests.map((area) => t(`traits.interests.${area}.name`));
   return (
     <Row
       title={title}
-      subtitle={describeOccupation(occupation)}
+      subtitle={joinDetails(
+        capitaliseText(areaNames.join(", ").toLocaleLowerCase(i18n.language)),
+        studyLevel && t(`careers.studyLevels.${studyLevel}.name`),
+      )}
       leading={<ScoreBadge score={score} />}
       trailingControl={isStudent && <BookmarkButton occupation={occupation} />}
       onPress={() =>
@@ -32,4 +40,4 @@ export function OccupationRow({ occupation, studentParams }: Props) {
       }
     />
   );
-}
+});

@@ -71,7 +71,7 @@ export const careers = {
     inferred_interest: "Often enjoyed by people with a similar personality, and part of this work.",
     avoided_dislike: "A weaker interest, and this work has little of it.",
     required_dislike: "Worth weighing: a weaker interest, but it matters in this work.",
-    shared_trait: "One of the stronger traits in the personality result, and useful in this work.",
+    shared_trait: "One of the stronger traits, allowing for age, and useful in this work.",
   },
   tune: {
     title: "Tune my matches",
@@ -80,7 +80,7 @@ export const careers = {
     flat: "You rated all six alike, so your answers don’t change the list.",
     question: "How much would you enjoy each kind of work?",
     explanation:
-      "This isn’t a test, and it doesn’t change your results. Your list follows these answers until you reset them.",
+      "1 means not at all, and 5 means a lot. This isn’t a test, and it doesn’t change your results. Your list follows these answers until you reset them.",
     ratings: {
       level1: "Not at all",
       level2: "Not much",

@@ -78,7 +78,7 @@ export const careers: typeof english = {
       "Benzer kişilikteki insanların çoğu kez sevdiği ve bu işte yeri olan bir alan.",
     avoided_dislike: "Daha zayıf bir ilgi alanı ve bu işte az yer tutuyor.",
     required_dislike: "Düşünmeye değer: daha zayıf bir ilgi alanı ama bu işte önemli.",
-    shared_trait: "Kişilik sonucunda öne çıkan ve bu işte işe yarayan bir özellik.",
+    shared_trait: "Yaşa göre bakıldığında öne çıkan ve bu işte yararlı olan bir özellik.",
   },
   tune: {
     title: "Eşleşmelerimi ayarla",
@@ -87,7 +87,7 @@ export const careers: typeof english = {
     flat: "Altısına da aynı puanı verdin; bu yüzden yanıtların listeyi değiştirmiyor.",
     question: "Bu iş türlerinin her birini ne kadar severdin?",
     explanation:
-      "Bu bir test değil ve sonuçlarını değiştirmez. Sen sıfırlayana kadar listen bu yanıtlara göre sıralanır.",
+      "1 hiç, 5 çok demek. Bu bir test değil ve sonuçlarını değiştirmez. Sen sıfırlayana kadar listen bu yanıtlara göre sıralanır.",
     ratings: {
       level1: "Hiç",
       level2: "Pek değil",
