@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { actionItemSchema, assigneeSchema } from "./action-items";
+import { alertSchema } from "./alerts";
 import {
   createFields,
   createPageSchema,
@@ -12,6 +13,7 @@ import { defineEndpoints } from "./endpoint";
 import { meetingSchema } from "./meetings";
 import { caseReportSchema } from "./reports";
 import { riskSnapshotSchema } from "./risk";
+import { taskSchema } from "./tasks";
 
 export const CASE_STATUSES = ["open", "monitoring", "closed"] as const;
 export type CaseStatus = (typeof CASE_STATUSES)[number];
@@ -57,6 +59,8 @@ const caseSchema = caseSummarySchema.extend({
   /** The staff who can be given an action item. */
   assignees: z.array(assigneeSchema),
   reports: z.array(caseReportSchema),
+  tasks: z.array(taskSchema),
+  alerts: z.array(alertSchema),
 });
 export type Case = z.infer<typeof caseSchema>;
 

@@ -140,6 +140,8 @@ describe("a final report", () => {
 test.each([
   ["words", "Işıl öğrendi. "],
   ["one unbroken word", "ğ"],
+  ["unbreakable punctuation", "! "],
+  ["spaces", " "],
   ["line breaks", "a\n"],
 ])("the longest imported report of %s renders as a PDF", async (_description, text) => {
   const { id } = await insertImportedReport(server, "student", {

@@ -20,7 +20,8 @@ interface TimelineEntry {
 }
 
 /** Everything that happened in a case, newest first. */
-export function buildTimeline({ events, meetings, actionItems, reports }: Case): TimelineEntry[] {
+export function buildTimeline(studentCase: Case): TimelineEntry[] {
+  const { events, meetings, actionItems, reports, tasks, alerts } = studentCase;
   const entries: TimelineEntry[] = [];
   const addEntry = (kind: TimelineKind, at: string | null, detail: string, href?: string) => {
     if (at) entries.push({ kind, at, detail, href });
@@ -38,6 +39,16 @@ export function buildTimeline({ events, meetings, actionItems, reports }: Case):
   for (const { id, title, createdAt, finalisedAt } of reports) {
     addEntry("report_started", createdAt, title, `/reports/${id}`);
     addEntry("report_finalised", finalisedAt, title, `/reports/${id}`);
+  }
+  for (const { id, title, createdAt, doneAt } of tasks) {
+    addEntry("task_sent", createdAt, title, `/sent/tasks/${id}`);
+    addEntry("task_done", doneAt, title, `/sent/tasks/${id}`);
+  }
+  for (const { id, title, createdAt, recipients } of alerts) {
+    addEntry("alert_sent", createdAt, title, `/sent/alerts/${id}`);
+    for (const { acknowledgedAt, displayName } of recipients) {
+      addEntry("alert_acknowledged", acknowledgedAt, displayName, `/sent/alerts/${id}`);
+    }
   }
   return entries.sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
 }

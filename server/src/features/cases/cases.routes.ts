@@ -3,11 +3,13 @@ import { caseEndpoints } from "@waymark/contract/cases";
 import { buildSinglePage } from "../../http/pagination";
 import { defineRoute } from "../../http/route";
 import { listAssignees, listCaseActionItems } from "../action-items/action-items.queries";
+import { listCaseAlerts } from "../alerts/alerts.queries";
 import { logRecordOpened } from "../audit/audit.queries";
 import { listCaseMeetings } from "../meetings/meetings.queries";
 import { listCaseReports } from "../reports/reports.queries";
 import { answerRequest } from "../requests/requests.queries";
 import { listRiskHistory } from "../students/risk.queries";
+import { listCaseTasks } from "../tasks/tasks.queries";
 import { getCaseSummary, listCaseEvents, listSchoolCases } from "./cases.queries";
 import { changeCaseStatus, closeCase, openCase, takeOverCase } from "./cases.service";
 
@@ -26,16 +28,19 @@ export const caseRoutes = [
 
   defineRoute(caseEndpoints.getCase, async ({ actor, params: { id }, now }) => {
     const summary = await getCaseSummary(actor, id);
-    const [risk, events, meetings, actionItems, assignees, reports] = await Promise.all([
-      listRiskHistory(summary.studentId),
-      listCaseEvents(id),
-      listCaseMeetings(actor, id),
-      listCaseActionItems(id),
-      listAssignees(summary.studentId),
-      listCaseReports(actor, id),
-      logRecordOpened(actor, "case_opened", summary.studentId, now),
-    ]);
-    return { ...summary, risk, events, meetings, actionItems, assignees, reports };
+    const [risk, events, meetings, actionItems, assignees, reports, tasks, alerts] =
+      await Promise.all([
+        listRiskHistory(summary.studentId),
+        listCaseEvents(id),
+        listCaseMeetings(actor, id),
+        listCaseActionItems(id),
+        listAssignees(summary.studentId),
+        listCaseReports(actor, id),
+        listCaseTasks(id),
+        listCaseAlerts(id),
+        logRecordOpened(actor, "case_opened", summary.studentId, now),
+      ]);
+    return { ...summary, risk, events, meetings, actionItems, assignees, reports, tasks, alerts };
   }),
 
   defineRoute(caseEndpoints.changeCaseStatus, async ({ actor, params, body, now }) => {
