@@ -104,7 +104,7 @@ describe("concurrent transactions", () => {
     await server.runAs("counsellor", async () => {
       await firstStatement();
       secondResult = server.runAs("counsellor", secondStatement).catch((error) => error.cause);
-      await waitUntil(isAnyQueryBlocked);
+      await waitUntil("the second statement is blocked", isAnyQueryBlocked);
     });
     return secondResult;
   }

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { CaseActionItemRow } from "../action-items/CaseActionItemRow";
+import { SentToFamily } from "../sent/SentToFamily";
 import { RowGroup } from "../ui/RowGroup";
 import { SectionHeader } from "../ui/SectionHeader";
 
@@ -21,6 +22,14 @@ export function CaseActionsTab({ studentCase }: { studentCase: Case }) {
           <CaseActionItemRow key={item.id} item={item} studentCase={studentCase} />
         ))}
       </RowGroup>
+      <SentToFamily
+        studentId={studentCase.studentId}
+        name={studentCase.studentName}
+        caseId={studentCase.id}
+        tasks={studentCase.tasks}
+        alerts={studentCase.alerts}
+        isReadOnly={isClosed}
+      />
     </>
   );
 }
