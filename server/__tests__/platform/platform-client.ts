@@ -1,0 +1,5 @@
+import supertest from "supertest";
+
+export function createPlatformClient({ url, environment }) {
+  return supertest.agent(url).auth(environment.PLATFORM_API_KEY, { type: "bearer" });
+}
