@@ -25,9 +25,11 @@ export async function writeCodesFile(filePath: string, codes: IssuedCode[]): Pro
   try {
     await writeFile(filePath, `${csv}\n`, { flag: "wx", mode: OWNER_ONLY_MODE, flush: true });
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== "EEXIST") throw error;
-    throw new OperatorError(
-      `${filePath} exists and may hold earlier codes. Name a new file. Nothing was changed.`,
-    );
+    const { code, message } = error as NodeJS.ErrnoException;
+    const cause =
+      code === "EEXIST"
+        ? "exists and may hold earlier codes. Name a new file"
+        : `can't be written (${message})`;
+    throw new OperatorError(`${filePath} ${cause}. Nothing was changed.`);
   }
 }

@@ -1,6 +1,8 @@
 import { OperatorError } from "../operator-error";
 
 const MAX_LISTED_PROBLEMS = 50;
+/** A cause may quote a cell of any length. */
+const MAX_CAUSE_LENGTH = 500;
 
 export interface Problem {
   fileName: string;
@@ -9,9 +11,12 @@ export interface Problem {
   cause: string;
 }
 
+export type TableProblem = Omit<Problem, "fileName">;
+
+/** Replaces control characters, so that a quoted cell cannot send commands to a terminal. */
 export function formatProblem({ fileName, rowNumber, column, cause }: Problem): string {
   const location = [fileName, rowNumber && `row ${rowNumber}`, column && `column ${column}`];
-  return `${location.filter(Boolean).join(", ")}: ${cause}`;
+  return `${location.filter(Boolean).join(", ")}: ${cause}`.replace(/\p{Cc}/gu, "\uFFFD");
 }
 
 export class ImportError extends OperatorError {
@@ -37,7 +42,8 @@ export class ProblemList {
 
   addProblem(problem: Problem): void {
     this.problemCount++;
-    if (this.problems.length < MAX_LISTED_PROBLEMS) this.problems.push(problem);
+    if (this.problems.length === MAX_LISTED_PROBLEMS) return;
+    this.problems.push({ ...problem, cause: problem.cause.slice(0, MAX_CAUSE_LENGTH) });
   }
 
   isEmpty(): boolean {

@@ -1,15 +1,16 @@
 import type { Clock } from "../clock";
 import type { OwnerDb } from "../db/connect";
 import type { Hasher } from "../hasher";
-import { isMassRemoval, planLeavers, removeLeavers } from "./apply/leavers";
-import { type MergeCounts, mergeRows } from "./apply/merge";
-import { ProblemList } from "./problems";
-import { type SourceTable, TABLE_KINDS, type TableKind } from "./source";
+import { importTable, type TableSummary } from "./import-table";
+import { formatProblem, type Problem, ProblemList } from "./problems";
+import { type SourceTable, TABLE_KINDS } from "./source";
 import { TABLE_DEFINITIONS } from "./tables/definitions";
-import type { ImportContext, IssuedCode } from "./tables/table-definition";
+import type { ImportContext, ImportProgress, IssuedCode } from "./tables/table-definition";
 import type { UnderageStudent } from "./tables/underage";
+import { checkColumns } from "./validate/columns";
 import { Roster } from "./validate/roster";
-import { stageTable } from "./validate/stage";
+
+export type { TableSummary };
 
 /** Held by every transaction that changes who exists, so that no two of them interleave. */
 export const LOCK_ROSTER_SQL = "select pg_advisory_xact_lock(hashtext('waymark.roster'))";
@@ -21,13 +22,7 @@ export interface ImportOptions {
   allowLeavers?: boolean;
   /** Called before the commit when codes were issued, since the database keeps only hashes. */
   saveIssuedCodes: (codes: IssuedCode[]) => void | Promise<void>;
-}
-
-export interface TableSummary extends MergeCounts {
-  kind: TableKind;
-  leaving: number;
-  /** Rows about deleted people. */
-  skipped: number;
+  reportProgress?: (progress: ImportProgress) => void;
 }
 
 export interface ImportResult {
@@ -39,36 +34,15 @@ export interface ImportResult {
   warnings: string[];
 }
 
-async function importTable(
-  source: SourceTable,
-  context: ImportContext,
-  options: ImportOptions,
-  problems: ProblemList,
-): Promise<TableSummary> {
-  const { client } = context;
-  const definition = TABLE_DEFINITIONS[source.kind];
-  const { merge, leavers } = definition;
-  const { skippedCount } = await stageTable(source, definition, context, problems);
-
-  let leaving = 0;
-  // After a problem nothing is committed, and rejected rows would be miscounted as leavers.
-  if (leavers && !context.isPartial && problems.isEmpty()) {
-    const groups = options.allowLeavers ? [] : await planLeavers(client, merge, leavers);
-    for (const { schoolId, groupName, currentCount, leaverCount } of groups.filter(isMassRemoval)) {
-      problems.addProblem({
-        fileName: source.fileName,
-        cause:
-          `${leaverCount} of ${currentCount} ${groupName} records at school "${schoolId}" are missing from it. ` +
-          "Use --partial if it is not the whole list, or --allow-leavers if they have left.",
-      });
-    }
-    leaving = await removeLeavers(client, merge, leavers);
-  }
-
-  const counts = await mergeRows(client, merge);
-  await definition.updateDependants?.(context);
-  await client.query("drop table staged");
-  return { kind: source.kind, ...counts, leaving, skipped: skippedCount };
+/** Refuses wrong headers before any row is read, and returns the warnings about the rest. */
+function checkHeaders(sources: SourceTable[]): Problem[] {
+  const checks = sources.map((source) =>
+    checkColumns(source, TABLE_DEFINITIONS[source.kind].columns),
+  );
+  const problems = new ProblemList();
+  for (const problem of checks.flatMap((check) => check.problems)) problems.addProblem(problem);
+  problems.assertEmpty();
+  return checks.flatMap((check) => check.warnings);
 }
 
 /** Imports every table in one transaction. A dry run does the same work and rolls it back. */
@@ -77,42 +51,43 @@ export async function runImport(
   sources: SourceTable[],
   options: ImportOptions,
 ): Promise<ImportResult> {
+  const orderedSources = TABLE_KINDS.flatMap((kind) =>
+    sources.filter((source) => source.kind === kind),
+  );
+  const warnings = checkHeaders(orderedSources);
+
   const client = await ownerDb.$client.connect();
+  const context: ImportContext = {
+    client,
+    roster: new Roster(client, hasher),
+    now: clock.getTime(),
+    isPartial: options.isPartial ?? false,
+    allowLeavers: options.allowLeavers ?? false,
+    reportProgress: (progress) => options.reportProgress?.(progress),
+    problems: new ProblemList(),
+    warnings,
+    issuedCodes: [],
+    underageStudents: [],
+  };
   try {
     await client.query(
       `begin; set local work_mem = '64MB'; set local jit = off; ${LOCK_ROSTER_SQL}`,
     );
-    const roster = new Roster(hasher);
-    await roster.loadSchools(client);
-    await roster.loadClasses(client);
-    await roster.loadPeople(client);
+    await context.roster.loadSchools();
+    const tables: TableSummary[] = [];
+    for (const source of orderedSources) tables.push(await importTable(source, context));
 
-    const context: ImportContext = {
-      client,
-      roster,
-      now: clock.getTime(),
-      issuedCodes: [],
-      underageStudents: [],
-      isPartial: options.isPartial ?? false,
-    };
-    const problems = new ProblemList();
-    const summaries: TableSummary[] = [];
-    for (const source of TABLE_KINDS.flatMap((kind) =>
-      sources.filter((table) => table.kind === kind),
-    )) {
-      summaries.push(await importTable(source, context, options, problems));
-    }
+    const { problems, issuedCodes, underageStudents } = context;
     problems.assertEmpty();
-
     if (!options.isDryRun) {
-      if (context.issuedCodes.length > 0) await options.saveIssuedCodes(context.issuedCodes);
+      if (issuedCodes.length > 0) await options.saveIssuedCodes(issuedCodes);
       await client.query("commit");
     }
     return {
-      tables: summaries,
-      underageStudents: context.underageStudents,
-      issuedCodeCount: context.issuedCodes.length,
-      warnings: [],
+      tables,
+      underageStudents,
+      issuedCodeCount: issuedCodes.length,
+      warnings: warnings.map(formatProblem),
     };
   } finally {
     // Closing the connection rolls back whatever was not committed, even during a COPY.

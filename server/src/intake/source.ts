@@ -18,6 +18,8 @@ export type TableKind = (typeof TABLE_KINDS)[number];
 /** One table of input, whatever its format. */
 export interface SourceTable extends Table {
   kind: TableKind;
+  /** What messages call a column, where a mapping has renamed it. */
+  columnLabels?: Record<string, string>;
 }
 
 export type SourceRecord = Record<string, string | number | boolean | null | undefined>;

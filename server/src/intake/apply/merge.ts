@@ -1,5 +1,7 @@
 import type { ClientBase } from "pg";
 
+const MIN_ROW_COUNT_TO_ANALYZE = 500;
+
 /** In its SQL fragments, `stored` is the target's row and `staged` is the incoming one. */
 export interface MergeRule {
   target: string;
@@ -65,6 +67,8 @@ async function insertNewRows(client: ClientBase, rule: MergeRule): Promise<numbe
 export async function mergeRows(client: ClientBase, rule: MergeRule): Promise<MergeCounts> {
   const changed = await updateChangedRows(client, rule);
   const created = await insertNewRows(client, rule);
+  // Without fresh statistics, later tables and the first requests are planned for the old size.
+  if (created + changed >= MIN_ROW_COUNT_TO_ANALYZE) await client.query(`analyze ${rule.target}`);
   const { rows } = await client.query<{ count: number }>("select count(*)::int from staged");
   return { created, changed, unchanged: (rows[0]?.count ?? 0) - created - changed };
 }

@@ -1,10 +1,12 @@
 import { createFileError, ImportError } from "../problems";
-import { previewCsvLines, readCsvLines } from "./csv";
+import { type CsvDialect, previewCsvLines, readCsvLines } from "./csv";
 import { findHeader, type HeaderCandidate, nameColumns } from "./header";
 import { getExtension, type InputFile } from "./input-files";
 import { readXlsxLines } from "./xlsx";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const SPACE_BEFORE_QUOTE = /^ +"/;
+const SPLIT_NUMBER = /(^|,) *\d{1,3},\d+%?,/;
 
 export interface SourceRow {
   /** As a spreadsheet numbers it. */
@@ -30,7 +32,8 @@ export interface TableOptions {
 
 interface Sheet {
   header: HeaderCandidate;
-  delimiter?: string;
+  /** Absent for a workbook. */
+  dialect?: CsvDialect;
   readLines: () => AsyncIterable<string[][]> | Iterable<string[][]>;
 }
 
@@ -49,26 +52,36 @@ async function openText(
   for (const delimiter of isUnquoted ? ["\t"] : DELIMITERS) {
     const dialect = { delimiter, isUnquoted };
     const header = findHeader(await previewCsvLines(file, dialect), knownColumns);
-    candidates.push({ header, delimiter, readLines: () => readCsvLines(file, dialect) });
+    candidates.push({ header, dialect, readLines: () => readCsvLines(file, dialect) });
   }
   return candidates.reduce((best, candidate) =>
     candidate.header.matchCount > best.header.matchCount ? candidate : best,
   );
 }
 
-/**
- * Extra blank cells are harmless, unless an unquoted decimal comma may have made them by shifting
- * values into the wrong columns: `97,5,` is either 97 and 5, or 97.5 and a blank.
- */
-function isMisaligned(line: string[], columns: string[], delimiter: string | undefined): boolean {
-  if (line.some((cell, index) => !columns[index] && cell.trim())) return true;
-  const hasExtraCells = line.length > columns.length;
-  return hasExtraCells && delimiter === "," && /, *\d{1,3},\d+%?,/.test(line.join(","));
+/** Says why a line's cells may not be under their own headers, if so. */
+function describeMisalignment(
+  line: string[],
+  columns: string[],
+  dialect: CsvDialect | undefined,
+): string | undefined {
+  if (dialect && !dialect.isUnquoted && line.some((cell) => SPACE_BEFORE_QUOTE.test(cell))) {
+    return "a space stands between a separator and a quotation mark. Remove the space";
+  }
+  const hasUnnamedValue = line.some((cell, index) => !columns[index] && cell.trim());
+  // Extra blank cells are harmless unless a decimal comma may have made them: `97,5,` is either 97
+  // and 5, or 97.5 and a blank.
+  const mayHaveSplitNumber =
+    line.length > columns.length && dialect?.delimiter === "," && SPLIT_NUMBER.test(line.join(","));
+  if (hasUnnamedValue || mayHaveSplitNumber) {
+    return "the row has more cells than the header has names. Name every column, and put quotes around a value that contains the separator";
+  }
+  return undefined;
 }
 
 async function* readRowBatches(
   fileName: string,
-  { header, delimiter, readLines }: Sheet,
+  { header, dialect, readLines }: Sheet,
   columns: string[],
 ): AsyncIterable<SourceRow[]> {
   let rowNumber = 0;
@@ -77,13 +90,8 @@ async function* readRowBatches(
     for (const line of lines) {
       rowNumber++;
       if (rowNumber <= header.rowNumber || line.every((cell) => !cell.trim())) continue;
-      if (isMisaligned(line, columns, delimiter)) {
-        throw createFileError(
-          fileName,
-          "the row has more cells than the header has names. Name every column, and put quotes around a value that contains the separator",
-          rowNumber,
-        );
-      }
+      const cause = describeMisalignment(line, columns, dialect);
+      if (cause) throw createFileError(fileName, cause, rowNumber);
       const cells: SourceRow["cells"] = {};
       columns.forEach((column, index) => {
         if (column) cells[column] = line[index]?.trim() ?? "";

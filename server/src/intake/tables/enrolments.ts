@@ -1,11 +1,12 @@
-import { assertSameSchool } from "../validate/roster";
+import { assertSameSchool, readClass, readPerson } from "../validate/references";
 import { defineTable } from "./table-definition";
 
 export const enrolmentsTable = defineTable({
+  columns: { required: ["class_id", "person_id"] },
   stagedColumns: { class_id: "uuid", user_id: "uuid", school_id: "uuid" },
   validateRow(row, { roster }) {
-    const schoolClass = roster.readClass(row);
-    const person = roster.readPerson(row, "person_id", ["student", "teacher"]);
+    const schoolClass = readClass(row, roster);
+    const person = readPerson(row, roster, "person_id", ["student", "teacher"]);
     assertSameSchool(schoolClass, person, "person_id");
     return { class_id: schoolClass.id, user_id: person.id, school_id: person.schoolId };
   },

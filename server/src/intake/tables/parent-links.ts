@@ -1,11 +1,12 @@
-import { assertSameSchool } from "../validate/roster";
+import { assertSameSchool, readPerson } from "../validate/references";
 import { defineTable } from "./table-definition";
 
 export const parentLinksTable = defineTable({
+  columns: { required: ["parent_id", "student_id"] },
   stagedColumns: { parent_id: "uuid", student_id: "uuid", school_id: "uuid", active: "boolean" },
   validateRow(row, { roster }) {
-    const parent = roster.readPerson(row, "parent_id", ["parent"]);
-    const student = roster.readPerson(row, "student_id", ["student"]);
+    const parent = readPerson(row, roster, "parent_id", ["parent"]);
+    const student = readPerson(row, roster, "student_id", ["student"]);
     assertSameSchool(parent, student, "student_id");
     return {
       parent_id: parent.id,

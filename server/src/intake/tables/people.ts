@@ -1,52 +1,54 @@
 import { randomUUID } from "node:crypto";
 
 import { CHANNELS } from "@waymark/contract/auth";
-import { ROLES } from "@waymark/contract/common";
+import { isStaffRole, type Role, ROLES } from "@waymark/contract/common";
 import { LOCALES } from "@waymark/contract/locale";
 
-import { generatePrivacyCode } from "../../privacy-code";
 import { mergeRows } from "../apply/merge";
-import type { SourceRow } from "../read/table";
 import * as cells from "../validate/cells";
-import { assertSchoolUnchanged, type Roster, SkippedRow } from "../validate/roster";
+import { assertSchoolUnchanged, readSchool } from "../validate/references";
+import type { RosterPerson } from "../validate/roster";
 import { CellError, readOptional, readRequired } from "../validate/row";
-import { defineTable, type ImportContext, type IssuedCode } from "./table-definition";
+import { issueCode, readCodeHash } from "./person-codes";
+import { defineTable } from "./table-definition";
 import { listUnderageStudents } from "./underage";
 
-const parseRole = cells.createChoiceParser(ROLES);
-const parseChannel = cells.createChoiceParser(CHANNELS);
-const parseLocale = cells.createChoiceParser(LOCALES);
+const parseRole = cells.createChoiceParser(ROLES, {
+  student: ["öğrenci"],
+  parent: ["guardian", "veli"],
+  teacher: ["öğretmen"],
+  counsellor: ["counselor", "rehber öğretmen"],
+});
+const parseChannel = cells.createChoiceParser(CHANNELS, { email: ["e-posta"] });
+const parseLocale = cells.createChoiceParser(LOCALES, {
+  en: ["en-GB", "en-US", "English", "İngilizce"],
+  tr: ["tr-TR", "Turkish", "Türkçe"],
+});
 const parseGradeLevel = cells.createIntegerParser(5, 12);
 const parseBirthYear = cells.createIntegerParser(1900, 2100);
 
-/** Returns the hash of the row's own code, if it has one. Skips a tombstoned id or code. */
-function readCodeHash(row: SourceRow, platformId: string, roster: Roster): string | null {
-  if (roster.people.get(platformId)?.isDeleted) throw new SkippedRow();
-  const code = readOptional(row, "privacy_code", cells.parsePrivacyCode);
-  if (!code) return null;
-
-  const codeHash = roster.hasher.hashPrivacyCode(code);
-  const holder = roster.peopleByCodeHash.get(codeHash);
-  if (holder?.isDeleted && !roster.people.has(platformId)) {
-    roster.addPerson({ ...holder, platformId });
-    throw new SkippedRow();
-  }
-  if (holder && holder.platformId !== platformId) {
-    throw new CellError(`"${holder.platformId}" already has this code`, "privacy_code");
-  }
-  return codeHash;
-}
-
-function issueCode(
-  person: Omit<IssuedCode, "privacyCode">,
-  { roster, issuedCodes }: ImportContext,
-): string {
-  const privacyCode = generatePrivacyCode();
-  issuedCodes.push({ ...person, privacyCode });
-  return roster.hasher.hashPrivacyCode(privacyCode);
+/** An account's records belong to its kind of role, so only staff can change theirs. */
+function assertRoleAllowed(stored: RosterPerson | undefined, role: Role): void {
+  if (!stored || stored.role === role || (isStaffRole(stored.role) && isStaffRole(role))) return;
+  throw new CellError(
+    `"${stored.platformId}" is a ${stored.role}. A second role needs its own id`,
+    "role",
+  );
 }
 
 export const peopleTable = defineTable({
+  columns: {
+    required: ["person_id", "school_id", "role", "display_name"],
+    optional: [
+      "privacy_code",
+      "email",
+      "phone",
+      "contact_channel",
+      "locale",
+      "grade_level",
+      "birth_year",
+    ],
+  },
   idColumn: "person_id",
   stagedColumns: {
     id: "uuid",
@@ -54,7 +56,6 @@ export const peopleTable = defineTable({
     school_id: "uuid",
     role: "user_role",
     privacy_code_hash: "text",
-    is_code_replaced: "boolean",
     display_name: "text",
     email: "text",
     phone: "text",
@@ -68,7 +69,7 @@ export const peopleTable = defineTable({
     const { roster } = context;
     const platformId = readRequired(row, "person_id", cells.parseShortText);
     const givenCodeHash = readCodeHash(row, platformId, roster);
-    const school = roster.readSchool(row);
+    const school = readSchool(row, roster);
     const role = readRequired(row, "role", parseRole);
     const displayName = readRequired(row, "display_name", cells.parseShortText);
     const details = {
@@ -82,12 +83,7 @@ export const peopleTable = defineTable({
 
     const stored = roster.people.get(platformId);
     assertSchoolUnchanged(stored, school);
-    if (stored && stored.role !== role) {
-      throw new CellError(
-        `"${platformId}" is a ${stored.role}. A second role needs its own id`,
-        "role",
-      );
-    }
+    assertRoleAllowed(stored, role);
 
     const id = stored?.id ?? randomUUID();
     const codeHash =
@@ -96,17 +92,24 @@ export const peopleTable = defineTable({
       issueCode({ personId: platformId, schoolId: school.platformId, role, displayName }, context);
     roster.addPerson({ id, platformId, schoolId: school.id, role, codeHash, isDeleted: false });
     return {
-      ...details,
       id,
       platform_id: platformId,
       school_id: school.id,
       role,
       privacy_code_hash: codeHash,
-      is_code_replaced: stored !== undefined && stored.codeHash !== codeHash,
       display_name: displayName,
       active: true,
+      ...details,
     };
   },
+  // Signs out the leavers, and everyone whose code or role is about to change.
+  prepareMerge: ({ client }) =>
+    client.query(`
+      delete from sessions where user_id in (
+        select id from users where not active and school_id in (select school_id from staged)
+        union all
+        select id from staged join users as stored using (id)
+        where (staged.privacy_code_hash, staged.role) <> (stored.privacy_code_hash, stored.role))`),
   merge: {
     target: "users",
     keyColumns: ["id"],
@@ -133,7 +136,9 @@ export const peopleTable = defineTable({
   },
   leavers: { groupExpression: "stored.role::text", removal: "deactivate" },
   async updateDependants(context) {
-    const { client } = context;
+    const { client, roster } = context;
+    // Later tables must not find a person by a code that this one replaced.
+    roster.peopleByCodeHash.clear();
     await mergeRows(client, {
       target: "student_profiles",
       source: "(select *, id as user_id from staged where role = 'student')",
@@ -141,9 +146,5 @@ export const peopleTable = defineTable({
       valueColumns: ["school_id", "grade_level", "birth_year"],
     });
     context.underageStudents = await listUnderageStudents(client, context.now);
-    await client.query(`
-      delete from sessions where user_id in (
-        select id from staged where is_code_replaced
-        union all select id from users where not active and school_id in (select school_id from staged))`);
   },
 });

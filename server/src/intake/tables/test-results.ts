@@ -1,16 +1,26 @@
-import type { Scores, TestKind } from "@waymark/contract/results";
+import {
+  INTEREST_AREAS,
+  PERSONALITY_TRAITS,
+  type Scores,
+  SEL_COMPETENCIES,
+  type TestKind,
+} from "@waymark/contract/results";
 
 import type { SourceRow } from "../read/table";
-import { parseDate, parseScore, parseShortText } from "../validate/cells";
+import { parseScore, parseShortText } from "../validate/cells";
+import { STUDENT_COLUMNS } from "../validate/columns";
+import { parseDate } from "../validate/dates";
+import { readStudent } from "../validate/references";
 import { CellError, readOptional, readRequired } from "../validate/row";
-import { buildSelMeanJoin } from "./sel-average";
+import { findFractionProblems } from "../validate/scale";
+import { buildSelPeriodMatch, SEL_PERIODS } from "./sel-average";
 import { defineTable, type TableDefinition } from "./table-definition";
 
-const NON_TRAIT_COLUMNS = ["student_id", "privacy_code", "taken_at"];
+const NON_TRAIT_COLUMNS = [...STUDENT_COLUMNS, "taken_at"];
 
-function readScores(row: SourceRow): Scores {
+function readScores(row: SourceRow, ignoredColumns: Set<string>): Scores {
   const scores = Object.keys(row.cells)
-    .filter((column) => !NON_TRAIT_COLUMNS.includes(column))
+    .filter((column) => !NON_TRAIT_COLUMNS.includes(column) && !ignoredColumns.has(column))
     .flatMap((trait) => {
       const score = readOptional(row, trait, parseScore);
       return score === null ? [] : [[parseShortText(trait), score] as const];
@@ -19,25 +29,37 @@ function readScores(row: SourceRow): Scores {
   return Object.fromEntries(scores);
 }
 
-function defineTestTable(kind: TestKind): TableDefinition {
+function defineTestTable(kind: TestKind, knownTraits: readonly string[]): TableDefinition {
   return defineTable({
+    columns: {
+      anyOf: STUDENT_COLUMNS,
+      required: ["taken_at"],
+      optional: knownTraits,
+      importsOtherNumbers: true,
+    },
+    dateColumn: "taken_at",
     stagedColumns: {
       student_id: "uuid",
       school_id: "uuid",
       kind: "test_kind",
       taken_at: "date",
       scores: "jsonb",
+      highest_score: "numeric",
     },
-    validateRow(row, { roster }) {
-      const student = roster.readStudent(row);
+    validateRow(row, { roster, dateOrder, ignoredColumns }) {
+      const student = readStudent(row, roster);
+      const takenAt = readRequired(row, "taken_at", (text) => parseDate(text, dateOrder));
+      const scores = readScores(row, ignoredColumns);
       return {
         student_id: student.id,
         school_id: student.schoolId,
         kind,
-        taken_at: readRequired(row, "taken_at", parseDate),
-        scores: JSON.stringify(readScores(row)),
+        taken_at: takenAt,
+        scores: JSON.stringify(scores),
+        highest_score: Math.max(...Object.values(scores)),
       };
     },
+    findProblems: (client) => findFractionProblems(client, "highest_score"),
     merge: {
       target: "test_results",
       keyColumns: ["student_id", "kind", "taken_at"],
@@ -47,15 +69,14 @@ function defineTestTable(kind: TestKind): TableDefinition {
   });
 }
 
-export const personalityTable = defineTestTable("personality");
-export const interestsTable = defineTestTable("interests");
+export const personalityTable = defineTestTable("personality", PERSONALITY_TRAITS);
+export const interestsTable = defineTestTable("interests", INTEREST_AREAS);
 
 export const selTable: TableDefinition = {
-  ...defineTestTable("sel"),
+  ...defineTestTable("sel", SEL_COMPETENCIES),
   updateDependants: ({ client }) =>
     client.query(`
       update risk_snapshots as stored set tested_sel_avg = sel.mean
-      from risk_snapshots as snapshot ${buildSelMeanJoin("snapshot")}
-      where (stored.student_id, stored.date) = (snapshot.student_id, snapshot.date)
-        and sel.mean is not null and stored.tested_sel_avg is distinct from sel.mean`),
+      from ${SEL_PERIODS}
+      where ${buildSelPeriodMatch("stored")} and stored.tested_sel_avg is distinct from sel.mean`),
 };

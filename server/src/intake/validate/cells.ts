@@ -1,4 +1,3 @@
-import { TZDate } from "@date-fns/tz";
 import { privacyCodeSchema } from "@waymark/contract/auth";
 import { MAX_TITLE_LENGTH } from "@waymark/contract/common";
 import {
@@ -8,30 +7,50 @@ import {
 } from "libphonenumber-js";
 import * as z from "zod";
 
+import { foldName } from "../read/names";
 import { CellError, type CellParser } from "./row";
+
+// No column reaches 1,000, so a comma is never a thousands separator.
+const DECIMAL_NUMBER = /^[+-]?(\d+([.,]\d+)?|[.,]\d+)(e[+-]?\d+)?$/i;
+/** Turkish writes the sign first: %85. */
+const PERCENT_SIGN = /^%\s?|\s?%$/;
+/** Control characters other than tabs and line breaks, and unpaired surrogates. */
+const UNPRINTABLE_CHARACTER = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 
 export function createTextParser(maxLength: number): CellParser<string> {
   return (text) => {
-    if (text.length > maxLength)
+    if (text.length > maxLength) {
       throw new CellError(`the text is longer than ${maxLength} characters`);
-    if (text.includes("\0")) throw new CellError("the text contains a NUL character");
-    return text;
+    }
+    if (UNPRINTABLE_CHARACTER.test(text)) {
+      throw new CellError("the text contains an unprintable character. Type it again");
+    }
+    return text.normalize();
   };
 }
 
-export const parseShortText = createTextParser(MAX_TITLE_LENGTH);
+const parseTitleText = createTextParser(MAX_TITLE_LENGTH);
+
+/** An id, a name or a title: one line, with single spaces. */
+export function parseShortText(text: string): string {
+  if (text.includes("\n")) {
+    throw new CellError("the text has a line break. Remove it, or look for an unclosed quote");
+  }
+  return parseTitleText(text).replace(/\s+/g, " ");
+}
 
 export function createNumberParser(minimum: number, maximum: number): CellParser<number> {
   return (text) => {
-    if (!/^-?\d+(\.\d+)?$/.test(text)) throw new CellError(`"${text}" is not a number`);
-    const value = Number(text);
-    if (value < minimum || value > maximum)
+    if (!DECIMAL_NUMBER.test(text)) {
+      throw new CellError(`"${text}" is not a number. Leave the cell empty if it is unknown`);
+    }
+    const value = Number(text.replace(",", "."));
+    if (value < minimum || value > maximum) {
       throw new CellError(`${text} is outside ${minimum}–${maximum}`);
+    }
     return value;
   };
 }
-
-export const parseScore = createNumberParser(0, 100);
 
 export function createIntegerParser(minimum: number, maximum: number): CellParser<number> {
   const parseNumber = createNumberParser(minimum, maximum);
@@ -42,64 +61,83 @@ export function createIntegerParser(minimum: number, maximum: number): CellParse
   };
 }
 
+export function isNumeric(text: string): boolean {
+  return DECIMAL_NUMBER.test(text.replace(PERCENT_SIGN, ""));
+}
+
+export function hasPercentSign(text: string): boolean {
+  return PERCENT_SIGN.test(text);
+}
+
+const parseZeroToHundred = createNumberParser(0, 100);
+
+/** 0–100, with or without a percent sign. */
+export function parseScore(text: string): number {
+  return parseZeroToHundred(text.replace(PERCENT_SIGN, ""));
+}
+
+/** Accepts each choice and its other spellings, whatever their case, accents or punctuation. */
 export function createChoiceParser<Choice extends string>(
   choices: readonly Choice[],
+  otherSpellings: Partial<Record<Choice, string[]>> = {},
 ): CellParser<Choice> {
+  const choicesBySpelling = new Map(
+    choices.flatMap((choice) =>
+      [choice, ...(otherSpellings[choice] ?? [])].map((spelling) => [foldName(spelling), choice]),
+    ),
+  );
   return (text) => {
-    const choice = choices.find((candidate) => candidate === text.toLowerCase());
+    const choice = choicesBySpelling.get(foldName(text));
     if (!choice) throw new CellError(`"${text}" is not one of ${choices.join(", ")}`);
     return choice;
   };
 }
 
+const parseTruthValue = createChoiceParser(["true", "false"], {
+  true: ["yes", "1", "evet", "doğru"],
+  false: ["no", "0", "hayır", "yanlış"],
+});
+
 export function parseBoolean(text: string): boolean {
-  return createChoiceParser(["true", "false"])(text) === "true";
-}
-
-export function parseDate(text: string): string {
-  if (!z.regexes.date.test(text))
-    throw new CellError(`"${text}" is not a date. Write it as YYYY-MM-DD`);
-  return text;
-}
-
-/** A date without a time is the start of that day in `timeZone`. */
-export function parseTimestamp(text: string, timeZone: string): string {
-  if (z.iso.datetime({ offset: true }).safeParse(text).success) return text;
-  const date = new Date(parseDate(text));
-  return new TZDate(
-    date.getUTCFullYear(),
-    date.getUTCMonth(),
-    date.getUTCDate(),
-    timeZone,
-  ).toISOString();
+  return parseTruthValue(text) === "true";
 }
 
 export function parseTimeZone(text: string): string {
   try {
-    return new Intl.DateTimeFormat("en", { timeZone: text }).resolvedOptions().timeZone;
+    const { timeZone } = new Intl.DateTimeFormat("en", { timeZone: text }).resolvedOptions();
+    // Intl corrects the case, but also maps some names to old ones that PostgreSQL may lack.
+    return foldName(timeZone) === foldName(text) ? timeZone : text;
   } catch {
     throw new CellError(`"${text}" is not a time zone such as Europe/Istanbul`);
   }
 }
 
 export function parseCountry(text: string): CountryCode {
-  const country = text.toUpperCase();
-  if (!isSupportedCountry(country))
-    throw new CellError(`"${text}" is not a two-letter country code`);
+  const country = foldName(text).toUpperCase();
+  if (!isSupportedCountry(country)) {
+    throw new CellError(`"${text}" is not a two-letter country code such as TR`);
+  }
   return country;
 }
 
 export function parseEmail(text: string): string {
-  if (!z.regexes.email.test(parseShortText(text)))
+  if (!z.regexes.email.test(parseShortText(text))) {
     throw new CellError(`"${text}" is not an e-mail address`);
+  }
   return text;
 }
 
 /** Returns E.164. */
 export function parsePhone(text: string, country: CountryCode): string {
-  const phoneNumber = parsePhoneNumberFromString(text, country);
-  if (!phoneNumber?.isPossible())
-    throw new CellError(`"${text}" is not a phone number in ${country}`);
+  const phoneNumber = parsePhoneNumberFromString(text.replace(/[()]/g, ""), {
+    defaultCountry: country,
+    extract: false,
+  });
+  if (!phoneNumber?.isPossible() || phoneNumber.ext) {
+    throw new CellError(
+      `"${text}" is not one phone number in ${country}. Start a foreign number with + and its country code`,
+    );
+  }
   return phoneNumber.number;
 }
 

@@ -4,8 +4,8 @@ import type { ClientBase } from "pg";
 
 import type { Hasher } from "../../hasher";
 import type { SourceRow } from "../read/table";
-import { parsePrivacyCode } from "./cells";
-import { CellError, readRequired } from "./row";
+import { parsePrivacyCode, parseShortText } from "./cells";
+import { CellError, type CellParser } from "./row";
 
 export interface RosterSchool {
   id: string;
@@ -16,58 +16,95 @@ export interface RosterSchool {
   passMark: number | null;
 }
 
-export interface RosterClass {
+/** A class or a person. */
+export interface RosterEntry {
   id: string;
   platformId: string;
   schoolId: string;
 }
 
-export interface RosterPerson extends RosterClass {
+export interface RosterPerson extends RosterEntry {
   role: Role;
   codeHash: string;
   isDeleted: boolean;
 }
 
-/** Leaves a row out without reporting a problem. */
-export class SkippedRow extends Error {}
+/** Lists the keys in `columns` that are not loaded. Invalid cells are left to row validation. */
+function listMissingKeys(
+  rows: SourceRow[],
+  columns: string[],
+  parseKey: CellParser<string>,
+  loaded: Map<string, unknown>,
+): string[] {
+  const texts = new Set<string | undefined>();
+  for (const { cells } of rows) for (const column of columns) texts.add(cells[column]);
+  const keys = [...texts].flatMap((text) => {
+    try {
+      return text ? [parseKey(text)] : [];
+    } catch (error) {
+      if (error instanceof CellError) return [];
+      throw error;
+    }
+  });
+  return keys.filter((key) => !loaded.has(key));
+}
 
-const indexBy = <Row>(rows: Row[], getKey: (row: Row) => string) =>
-  new Map(rows.map((row) => [getKey(row), row]));
-
-/** The schools, classes and people that rows may refer to, including those of this import. */
+/**
+ * The schools, classes and people that rows refer to, by platform id. Classes and people are loaded
+ * as rows name them, so an import's cost follows its own size and not the database's.
+ */
 export class Roster {
-  schools = new Map<string, RosterSchool>();
-  classes = new Map<string, RosterClass>();
-  people = new Map<string, RosterPerson>();
-  peopleByCodeHash = new Map<string, RosterPerson>();
+  readonly schools = new Map<string, RosterSchool>();
+  readonly classes = new Map<string, RosterEntry>();
+  readonly people = new Map<string, RosterPerson>();
+  readonly peopleByCodeHash = new Map<string, RosterPerson>();
+  /** Codes that an operator has replaced, and that must not come back. */
+  readonly retiredCodeHashes = new Set<string>();
   /** Ids whose own rows were rejected. Rows that refer to them would only repeat that problem. */
   readonly rejectedIds = new Set<string>();
-  private schoolsById = new Map<string, RosterSchool>();
+  private readonly schoolsById = new Map<string, RosterSchool>();
+  private readonly hashesByCode = new Map<string, string>();
 
-  constructor(readonly hasher: Hasher) {}
+  constructor(
+    private readonly client: ClientBase,
+    readonly hasher: Hasher,
+  ) {}
 
-  async loadSchools(client: ClientBase): Promise<void> {
-    const { rows } = await client.query<RosterSchool>(`
+  /** Memoised, because a score file repeats each code. */
+  readonly parseCodeHash: CellParser<string> = (text) => {
+    const codeHash =
+      this.hashesByCode.get(text) ?? this.hasher.hashPrivacyCode(parsePrivacyCode(text));
+    this.hashesByCode.set(text, codeHash);
+    return codeHash;
+  };
+
+  async loadSchools(): Promise<void> {
+    const { rows } = await this.client.query<RosterSchool>(`
       select id, platform_id as "platformId", time_zone as "timeZone", country,
         grade_scale::float as "gradeScale", pass_mark::float as "passMark"
       from schools`);
-    this.schools = indexBy(rows, (school) => school.platformId);
-    this.schoolsById = indexBy(rows, (school) => school.id);
+    for (const school of rows) {
+      this.schools.set(school.platformId, school);
+      this.schoolsById.set(school.id, school);
+    }
   }
 
-  async loadClasses(client: ClientBase): Promise<void> {
-    const { rows } = await client.query<RosterClass>(
-      `select id, platform_id as "platformId", school_id as "schoolId" from classes`,
+  async loadReferences(rows: SourceRow[]): Promise<void> {
+    const personColumns = ["person_id", "student_id", "parent_id"];
+    const classIds = listMissingKeys(rows, ["class_id"], parseShortText, this.classes);
+    const personIds = listMissingKeys(rows, personColumns, parseShortText, this.people);
+    const codeHashes = listMissingKeys(
+      rows,
+      ["privacy_code"],
+      this.parseCodeHash,
+      this.peopleByCodeHash,
     );
-    this.classes = indexBy(rows, (schoolClass) => schoolClass.platformId);
-  }
-
-  async loadPeople(client: ClientBase): Promise<void> {
-    const { rows } = await client.query<RosterPerson>(`
-      select id, platform_id as "platformId", school_id as "schoolId", role,
-        privacy_code_hash as "codeHash", deletion_status = 'done' as "isDeleted"
-      from users`);
-    for (const person of rows) this.addPerson(person);
+    if (classIds.length > 0) await this.loadClasses(classIds);
+    if (personIds.length > 0) await this.loadPeople("platform_id", personIds);
+    if (codeHashes.length > 0) {
+      await this.loadPeople("privacy_code_hash", codeHashes);
+      await this.loadRetiredCodes(codeHashes);
+    }
   }
 
   addPerson(person: RosterPerson): void {
@@ -81,73 +118,33 @@ export class Roster {
     return school;
   }
 
-  readSchool(row: SourceRow): RosterSchool {
-    return this.readReference(row, "school_id", this.schools, "school");
-  }
-
-  readClass(row: SourceRow): RosterClass {
-    return this.readReference(row, "class_id", this.classes, "class");
-  }
-
-  readPerson(row: SourceRow, column: string, roles: Role[]): RosterPerson {
-    const person =
-      column === "privacy_code"
-        ? this.readCodeHolder(row)
-        : this.readReference(row, column, this.people, "person");
-    if (person.isDeleted) throw new SkippedRow();
-    if (!roles.includes(person.role)) {
-      throw new CellError(
-        `"${person.platformId}" is a ${person.role}, not a ${roles.join(" or ")}`,
-        column,
-      );
-    }
-    return person;
-  }
-
-  /** Score files name a student by `student_id` or by `privacy_code`. */
-  readStudent(row: SourceRow): RosterPerson {
-    const column = row.cells.privacy_code && !row.cells.student_id ? "privacy_code" : "student_id";
-    return this.readPerson(row, column, ["student"]);
-  }
-
-  private readCodeHolder(row: SourceRow): RosterPerson {
-    const code = readRequired(row, "privacy_code", parsePrivacyCode);
-    const person = this.peopleByCodeHash.get(this.hasher.hashPrivacyCode(code));
-    if (!person) throw new CellError("nobody has this privacy code", "privacy_code");
-    return person;
-  }
-
-  private readReference<Entry>(
-    row: SourceRow,
-    column: string,
-    entries: Map<string, Entry>,
-    noun: string,
-  ): Entry {
-    return readRequired(row, column, (platformId) => {
-      const entry = entries.get(platformId);
-      if (entry) return entry;
-      throw this.rejectedIds.has(platformId)
-        ? new SkippedRow()
-        : new CellError(`there is no ${noun} with the id "${platformId}"`);
-    });
-  }
-}
-
-export function assertSameSchool(first: RosterClass, second: RosterClass, column: string): void {
-  if (first.schoolId !== second.schoolId) {
-    throw new CellError(
-      `"${first.platformId}" and "${second.platformId}" are at different schools`,
-      column,
+  private async loadClasses(platformIds: string[]): Promise<void> {
+    const { rows } = await this.client.query<RosterEntry>(
+      `select id, platform_id as "platformId", school_id as "schoolId"
+      from classes where platform_id = any ($1)`,
+      [platformIds],
     );
+    for (const schoolClass of rows) this.classes.set(schoolClass.platformId, schoolClass);
   }
-}
 
-/** Records stay with the school that made them, so an id cannot move to another school. */
-export function assertSchoolUnchanged(stored: RosterClass | undefined, school: RosterSchool): void {
-  if (stored && stored.schoolId !== school.id) {
-    throw new CellError(
-      `"${stored.platformId}" belongs to another school. Use a new id at this one`,
-      "school_id",
+  private async loadPeople(
+    keyColumn: "platform_id" | "privacy_code_hash",
+    keys: string[],
+  ): Promise<void> {
+    const { rows } = await this.client.query<RosterPerson>(
+      `select id, platform_id as "platformId", school_id as "schoolId", role,
+        privacy_code_hash as "codeHash", deletion_status = 'done' as "isDeleted"
+      from users where ${keyColumn} = any ($1)`,
+      [keys],
     );
+    for (const person of rows) this.addPerson(person);
+  }
+
+  private async loadRetiredCodes(codeHashes: string[]): Promise<void> {
+    const { rows } = await this.client.query<{ codeHash: string }>(
+      `select code_hash as "codeHash" from retired_codes where code_hash = any ($1)`,
+      [codeHashes],
+    );
+    for (const { codeHash } of rows) this.retiredCodeHashes.add(codeHash);
   }
 }

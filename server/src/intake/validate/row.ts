@@ -10,6 +10,9 @@ export class CellError extends Error {
   }
 }
 
+/** Leaves a row out without reporting a problem. */
+export class SkippedRow extends Error {}
+
 export type CellParser<Value> = (text: string) => Value;
 
 /** Returns null for an absent or blank cell, which keeps the stored value. */
@@ -35,8 +38,5 @@ export function readRequired<Value>(
 ): Value {
   const value = readOptional(row, column, parseCell);
   if (value !== null) return value;
-  throw new CellError(
-    column in row.cells ? "a value is required" : "the column is missing",
-    column,
-  );
+  throw new CellError("a value is required", column);
 }
