@@ -23,36 +23,36 @@ export type Grid = z.infer<typeof gridSchema>;
 export const seatSchema = deskSchema.extend({ studentId: idSchema });
 export type Seat = z.infer<typeof seatSchema>;
 
+export const layoutFields = {
+  ...gridSchema.shape,
+  seats: z.array(seatSchema).max(MAX_GRID_SIZE ** 2),
+  rules: z.array(seatingRuleSchema).max(MAX_RULE_COUNT),
+};
+export type Layout = z.infer<z.ZodObject<typeof layoutFields>>;
+
 const areDistinct = (values: string[]) => new Set(values).size === values.length;
 
-export const layoutSchema = gridSchema
-  .extend({
-    seats: z
-      .array(seatSchema)
-      .max(MAX_GRID_SIZE ** 2)
-      .default([]),
-    rules: z.array(seatingRuleSchema).max(MAX_RULE_COUNT).default([]),
-  })
-  .refine(
+export const layoutChecks = [
+  z.refine<Layout>(
     ({ seats, rules, ...grid }) =>
       [...seats, ...rules.filter(isDeskRule)].every((desk) => isOnGrid(grid, desk)),
     withMessage({ en: "A desk is outside the grid.", tr: "Bir sıra düzenin dışında kalıyor." }),
-  )
-  .refine(
+  ),
+  z.refine<Layout>(
     ({ seats }) => areDistinct(seats.map((seat) => seat.studentId)),
     withMessage({
       en: "A student can have only one seat.",
       tr: "Bir öğrencinin yalnızca bir yeri olabilir.",
     }),
-  )
-  .refine(
+  ),
+  z.refine<Layout>(
     ({ seats }) => areDistinct(seats.map(getDeskKey)),
     withMessage({
       en: "A desk can seat only one student.",
       tr: "Bir sıraya yalnızca bir öğrenci oturabilir.",
     }),
-  )
-  .refine(
+  ),
+  z.refine<Layout>(
     ({ seats, rules }) => {
       const blockedKeys = new Set(rules.filter((rule) => rule.kind === "blocked").map(getDeskKey));
       return seats.every((seat) => !blockedKeys.has(getDeskKey(seat)));
@@ -61,22 +61,24 @@ export const layoutSchema = gridSchema
       en: "A blocked desk can't seat a student.",
       tr: "Kapalı bir sıraya öğrenci oturamaz.",
     }),
-  )
-  .refine(
+  ),
+  z.refine<Layout>(
     ({ rules }) => areDistinct(rules.filter(isDeskRule).map(getDeskKey)),
     withMessage({
       en: "A desk can be pinned or blocked only once.",
       tr: "Bir sıra yalnızca bir kez sabitlenebilir ya da kapatılabilir.",
     }),
-  )
-  .refine(
+  ),
+  z.refine<Layout>(
     ({ rules }) => areDistinct(rules.filter(isDeskRule).flatMap((rule) => rule.studentIds)),
     withMessage({
       en: "A student can be pinned to only one seat.",
       tr: "Bir öğrenci yalnızca bir yere sabitlenebilir.",
     }),
-  );
-export type Layout = z.infer<typeof layoutSchema>;
+  ),
+];
+
+export const layoutSchema = z.object(layoutFields).check(...layoutChecks);
 
 export function getDeskKey({ row, col }: Desk): string {
   return `${row}:${col}`;
