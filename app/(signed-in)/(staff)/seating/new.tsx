@@ -1,0 +1,1 @@
+export { NewSeatingScreen as default } from "../../../../src/components/seating/NewSeatingScreen";

@@ -1,0 +1,1 @@
+export { SeatingListScreen as default } from "../../../../src/components/seating/SeatingListScreen";
