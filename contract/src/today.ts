@@ -29,6 +29,8 @@ const todaySchema = z.object({
       meetings: z.array(meetingSummarySchema),
       /** The counsellor's own cases that are not closed. */
       openCaseCount: z.int(),
+      /** In those cases, for any assignee. */
+      overdueItemCount: z.int(),
       unacknowledgedWarningCount: z.int(),
     })
     .nullable(),

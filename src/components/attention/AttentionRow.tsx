@@ -7,18 +7,17 @@ import { getInitials } from "../../utils/names";
 import { buildRiskPill } from "../risk/risk-text";
 import { Avatar } from "../ui/Avatar";
 import { Row } from "../ui/Row";
-import { describeGuidance } from "./attention-text";
+import { describeBriefly, describeInLines } from "./attention-text";
 import { AttentionMenu } from "./AttentionMenu";
 import { SetAsideDateSheet } from "./SetAsideDateSheet";
 
 interface Props {
   item: AttentionItem;
-  /** How many of the reasons to show. The default is all of them. */
-  reasonCount?: number;
+  isCompact?: boolean;
 }
 
 /** Opens the guidance actions for a counsellor, and the profile for a teacher. */
-export function AttentionRow({ item, reasonCount }: Props) {
+export function AttentionRow({ item, isCompact }: Props) {
   const [openSheet, setOpenSheet] = useState<"menu" | "date" | null>(null);
   const { studentId, displayName, guidance } = item;
   const pill = buildRiskPill(item);
@@ -27,10 +26,7 @@ export function AttentionRow({ item, reasonCount }: Props) {
     <>
       <Row
         title={joinDetails(displayName, item.className)}
-        subtitle={joinDetails(
-          ...item.reasons.slice(0, reasonCount),
-          guidance && describeGuidance(guidance),
-        )}
+        subtitle={isCompact ? describeBriefly(item) : describeInLines(item)}
         leading={<Avatar text={getInitials(displayName)} tone={pill.tone} />}
         pill={pill}
         onPress={() => (guidance ? setOpenSheet("menu") : router.push(`/students/${studentId}`))}

@@ -53,7 +53,7 @@ export function TodayFigures({ today }: { today: Today }) {
       <FigureTile
         value={guidance.openCaseCount}
         label={t("today.openCases", { count: guidance.openCaseCount })}
-        caption={t("today.overdueCount", { count: actionItems.overdueCount })}
+        caption={t("today.overdueCount", { count: guidance.overdueItemCount })}
         tone="primary"
         onPress={() => router.navigate("/staff/cases")}
       />

@@ -7,6 +7,8 @@ import { AttentionRow } from "../attention/AttentionRow";
 import { MeetingRow } from "../meetings/MeetingRow";
 import { PlanRow } from "../plans/PlanRow";
 import { ActionBanner } from "../ui/ActionBanner";
+import { IconTile } from "../ui/IconTile";
+import { Row } from "../ui/Row";
 import { RowGroup } from "../ui/RowGroup";
 import { SectionHeader } from "../ui/SectionHeader";
 import { PreviewSection } from "./PreviewSection";
@@ -21,7 +23,7 @@ export function TodaySections({ today }: { today: Today }) {
       listPath="/attention"
       preview={today.attention}
       emptyText={t("attention.views.active.emptyTitle")}
-      renderRow={(item) => <AttentionRow key={item.studentId} item={item} reasonCount={1} />}
+      renderRow={(item) => <AttentionRow key={item.studentId} item={item} isCompact />}
     />
   );
 
@@ -76,6 +78,14 @@ export function TodaySections({ today }: { today: Today }) {
         text={t("today.overviewHint")}
         onPress={() => router.push("/overview")}
       />
+      <RowGroup>
+        <Row
+          title={t("meetingLog.title")}
+          subtitle={t("meetingLog.subtitle")}
+          leading={<IconTile icon="download" />}
+          onPress={() => router.push("/meeting-log")}
+        />
+      </RowGroup>
     </>
   );
 }

@@ -16,6 +16,7 @@ export const attention = {
   },
   filter: "Filter by grade or class",
   clearFilter: "Clear the filter",
+  moreReasons: "+{{omittedCount}} more",
   neverSeen: "never seen",
   seenToday: "seen today",
   seenDaysAgo_one: "seen yesterday",

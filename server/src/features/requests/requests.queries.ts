@@ -1,5 +1,5 @@
 import type { RequestListQuery, RequestStatus } from "@waymark/contract/requests";
-import { and, count, eq, sql } from "drizzle-orm";
+import { and, eq, not, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import { classes, studentProfiles, users } from "../../db/schema/people";
@@ -11,13 +11,19 @@ import { studentColumns } from "../students/students.queries";
 
 const senders = alias(users, "senders");
 
-const selectStatuses = (now: Date) => sql`list_request_statuses(${now.toISOString()}) as statuses`;
-const isStatusOfRequest = sql`statuses.request_id = ${meetingRequests.id}`;
+/**
+ * Looks the status up in a map that is built once per statement. A join to the function could be
+ * planned as a nested loop, which is quadratic in the school's requests.
+ */
+const selectStatus = (now: Date) => sql<RequestStatus>`coalesce(
+  (select jsonb_object_agg(request_id, status) from list_request_statuses(${now.toISOString()}))
+    ->> ${meetingRequests.id}::text,
+  'waiting')`;
 
-const VIEW_CONDITIONS = {
-  waiting: sql`statuses.request_id is null`,
-  answered: sql`statuses.request_id is not null`,
-};
+function matchView(view: "waiting" | "answered", now: Date) {
+  const isWaiting = eq(selectStatus(now), "waiting");
+  return view === "waiting" ? isWaiting : not(isWaiting);
+}
 
 const selectRequests = (now: Date) =>
   db
@@ -27,7 +33,7 @@ const selectRequests = (now: Date) =>
       sender: { displayName: senders.displayName, role: senders.role },
       reason: meetingRequests.reason,
       alreadyTried: meetingRequests.alreadyTried,
-      status: sql<RequestStatus>`coalesce(statuses.status, 'waiting')`,
+      status: selectStatus(now),
       createdAt: meetingRequests.createdAt,
       meetingId: requestAnswers.meetingId,
       caseId: requestAnswers.caseId,
@@ -37,8 +43,7 @@ const selectRequests = (now: Date) =>
     .innerJoin(studentProfiles, eq(studentProfiles.userId, meetingRequests.studentId))
     .innerJoin(users, eq(users.id, meetingRequests.studentId))
     .leftJoin(classes, eq(classes.id, studentProfiles.classId))
-    .leftJoin(requestAnswers, eq(requestAnswers.requestId, meetingRequests.id))
-    .leftJoin(selectStatuses(now), isStatusOfRequest);
+    .leftJoin(requestAnswers, eq(requestAnswers.requestId, meetingRequests.id));
 
 export async function getRequest(requestId: string, now: Date) {
   return requireRow(await selectRequests(now).where(eq(meetingRequests.id, requestId)));
@@ -62,7 +67,7 @@ export async function listRequests(
           ? eq(meetingRequests.schoolId, actor.schoolId)
           : eq(meetingRequests.senderId, actor.id),
         studentId ? eq(meetingRequests.studentId, studentId) : undefined,
-        view && VIEW_CONDITIONS[view],
+        view && matchView(view, now),
         page.afterCursor,
       ),
     )
@@ -72,13 +77,11 @@ export async function listRequests(
 }
 
 /** Counts the school's for a counsellor, and the actor's own for anyone else. */
-export async function countWaitingRequests(actor: Actor, now: Date): Promise<number> {
-  const rows = await db
-    .select({ waitingCount: count() })
-    .from(meetingRequests)
-    .leftJoin(selectStatuses(now), isStatusOfRequest)
-    .where(and(eq(meetingRequests.schoolId, actor.schoolId), VIEW_CONDITIONS.waiting));
-  return requireRow(rows).waitingCount;
+export function countWaitingRequests(actor: Actor, now: Date): Promise<number> {
+  return db.$count(
+    meetingRequests,
+    and(eq(meetingRequests.schoolId, actor.schoolId), matchView("waiting", now)),
+  );
 }
 
 type Answer = { meetingId: string } | { caseId: string } | { closed: true };

@@ -1,11 +1,12 @@
 import { WARNING_PERIOD_DAYS } from "@waymark/contract/today";
 import { subDays } from "date-fns/subDays";
-import { and, eq, gte, isNotNull, ne, notExists } from "drizzle-orm";
+import { and, count, countDistinct, eq, gte, isNotNull, lt, ne, not, notExists } from "drizzle-orm";
 
 import { matchAll } from "../../db/policies";
 import { alertRecipients, alerts } from "../../db/schema/alerts";
-import { cases } from "../../db/schema/cases";
+import { actionItems, cases } from "../../db/schema/cases";
 import { type Actor, db } from "../../db/scope";
+import { requireRow } from "../../http/records";
 import { listAlertPage } from "../alerts/alerts.queries";
 
 const acknowledgementsOfAlert = db
@@ -29,9 +30,15 @@ export function countUnacknowledgedWarnings(actor: Actor, now: Date): Promise<nu
   return db.$count(alerts, isUnacknowledgedWarning(actor, now));
 }
 
-export function countOwnOpenCases({ id, schoolId }: Actor): Promise<number> {
-  return db.$count(
-    cases,
-    and(eq(cases.schoolId, schoolId), eq(cases.ownerId, id), ne(cases.status, "closed")),
-  );
+/** Counts the actor's cases that are not closed, and the overdue items in them, whoever has them. */
+export async function getCaseloadCounts({ id, schoolId, today }: Actor) {
+  const rows = await db
+    .select({ openCaseCount: countDistinct(cases.id), overdueItemCount: count(actionItems.id) })
+    .from(cases)
+    .leftJoin(
+      actionItems,
+      and(eq(actionItems.caseId, cases.id), not(actionItems.done), lt(actionItems.dueDate, today)),
+    )
+    .where(and(eq(cases.schoolId, schoolId), eq(cases.ownerId, id), ne(cases.status, "closed")));
+  return requireRow(rows);
 }

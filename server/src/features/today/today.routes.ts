@@ -8,8 +8,8 @@ import { listMeetingsBetween } from "../meetings/meetings.queries";
 import { listDuePlans } from "../plans/plan-lists.queries";
 import { countWaitingRequests } from "../requests/requests.queries";
 import {
-  countOwnOpenCases,
   countUnacknowledgedWarnings,
+  getCaseloadCounts,
   listUnacknowledgedWarnings,
 } from "./today.queries";
 
@@ -20,12 +20,12 @@ function buildPreview<Item>(items: Item[]) {
 }
 
 async function getGuidanceSummary(actor: Actor, now: Date) {
-  const [meetings, openCaseCount, unacknowledgedWarningCount] = await Promise.all([
+  const [meetings, caseloadCounts, unacknowledgedWarningCount] = await Promise.all([
     listMeetingsBetween(actor, actor.today, actor.today),
-    countOwnOpenCases(actor),
+    getCaseloadCounts(actor),
     countUnacknowledgedWarnings(actor, now),
   ]);
-  return { meetings, openCaseCount, unacknowledgedWarningCount };
+  return { meetings, ...caseloadCounts, unacknowledgedWarningCount };
 }
 
 export const todayRoutes = [
