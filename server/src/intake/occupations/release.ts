@@ -8,7 +8,7 @@ import { readRows, type SourceRow, type TableOptions } from "../read/table";
 import { createTextParser } from "../validate/cells";
 import { CellError } from "../validate/row";
 
-/** The whole catalogue is sent to the phone. The largest public ones list about 3,000. */
+/** The whole catalogue is sent to the phone, for search on the device. */
 const MAX_OCCUPATION_COUNT = 5_000;
 
 export type OccupationRecord = Omit<typeof occupations.$inferSelect, "releaseId">;
