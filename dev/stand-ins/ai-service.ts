@@ -27,7 +27,7 @@ export interface AiStandIn extends StandIn {
 export async function startAiService(): Promise<AiStandIn> {
   const recordAndApplyMode: RequestHandler = (request, response, next) => {
     standIn.requests.push({
-      path: request.path,
+      path: request.originalUrl,
       headers: request.headers,
       body: request.body as string,
     });
