@@ -64,7 +64,10 @@ test("a new plan holds only accepted interventions, each with its source", async
   await pressSuggestionButton(app, /two-minute/, "Edit");
   await app.fillField("Your wording", "Two-minute morning check-in");
   await pressSuggestionButton(app, /two-minute/, "Accept");
-  await pressSuggestionButton(app, /three steps/, "Dismiss");
+  await pressSuggestionButton(app, /three steps/, "Accept");
+  await app.pressButton(/^Edit: Split long assignments/);
+  await app.fillField("What will be done", "Split essays into three steps.");
+  await app.pressButton("Done");
   await app.checkScreen("plan-editor");
 
   await app.pressButton("Strategy library");
@@ -83,6 +86,7 @@ test("a new plan holds only accepted interventions, each with its source", async
   await app.checkScreen("plans");
   expect((await fetchPlan(app, GOALS)).interventions).toEqual([
     { text: "Two-minute morning check-in", source: "ai", edited: true },
+    { text: "Split essays into three steps.", source: "ai", edited: true },
     { text: strategies.texts.namedMentor, source: "manual" },
   ]);
 });

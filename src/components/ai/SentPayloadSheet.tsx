@@ -1,5 +1,6 @@
 import type { AiPayload } from "@waymark/contract/ai";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -23,7 +24,7 @@ export function SentPayloadSheet({ payload, onClose }: Props) {
     <Sheet title={t("ai.sentTitle")} onClose={onClose}>
       <ScrollBody>
         <Footnote icon="shield-checkmark-outline" text={t("ai.sentText")} />
-        <Card style={{ gap: 0 }}>
+        <Card style={styles.payload}>
           {splitPayloadText(payload).map((block) => (
             <AppText key={block} variant="note" selectable>
               {block}
@@ -34,3 +35,5 @@ export function SentPayloadSheet({ payload, onClose }: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ payload: { gap: 0 } });

@@ -15,11 +15,12 @@ import type { PlanFormValues } from "./plan-form";
 interface Props {
   control: Control<PlanFormValues, unknown, PlanFormValues>;
   index: number;
+  onTextChange: () => void;
   onRemove: () => void;
 }
 
 /** Edits in place, so that every keystroke reaches the form and its draft. */
-export function EditableIntervention({ control, index, onRemove }: Props) {
+export function EditableIntervention({ control, index, onTextChange, onRemove }: Props) {
   const { t } = useTranslation();
   const intervention = useWatch({ control, name: `interventions.${index}` });
   const isInvalid = Boolean(useFormState({ control }).errors.interventions?.[index]);
@@ -51,6 +52,7 @@ export function EditableIntervention({ control, index, onRemove }: Props) {
         name={`interventions.${index}.text`}
         label={t("plans.intervention.text")}
         maxLength={MAX_INTERVENTION_LENGTH}
+        onChange={onTextChange}
       />
       <WrapRow>
         <Button

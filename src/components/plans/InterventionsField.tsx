@@ -34,6 +34,11 @@ export function InterventionsField({ form, studentId }: Props) {
   const addIntervention = (intervention: Intervention) =>
     append(intervention, { shouldFocus: false });
 
+  function markAsEdited(index: number): void {
+    if (fields[index]?.source !== "ai") return;
+    form.setValue(`interventions.${index}.edited`, true, { shouldDirty: true });
+  }
+
   function toggleStrategy(text: string): void {
     if (texts.includes(text)) remove(texts.indexOf(text));
     else addIntervention({ text, source: "manual" });
@@ -56,6 +61,7 @@ export function InterventionsField({ form, studentId }: Props) {
             key={id}
             control={control}
             index={index}
+            onTextChange={() => markAsEdited(index)}
             onRemove={() => remove(index)}
           />
         ))}

@@ -1,16 +1,18 @@
 import type { Plan } from "@waymark/contract/plans";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useMe } from "../../hooks/me.hooks";
 import { useSavePlan } from "../../hooks/plans.hooks";
 import { useBaseVersion, useNewRecordId, useSchemaForm } from "../../hooks/useSchemaForm";
+import { addDaysToDate } from "../../utils/dates";
 import { DateField } from "../form/DateField";
 import { FormScreen } from "../form/FormScreen";
 import { TextField } from "../form/TextField";
 import { Footnote } from "../ui/Footnote";
 import { InterventionsField } from "./InterventionsField";
-import { getDefaultReviewDate, isReworded, planFormSchema } from "./plan-form";
+import { DEFAULT_REVIEW_INTERVAL_DAYS, isReworded, planFormSchema } from "./plan-form";
 
 interface Props {
   studentId: string;
@@ -25,7 +27,7 @@ export function PlanEditor({ studentId, subtitle, plan }: Props) {
   const form = useSchemaForm(planFormSchema, {
     goals: plan?.goals ?? "",
     interventions: plan?.interventions ?? [],
-    reviewDate: plan?.reviewDate ?? getDefaultReviewDate(today),
+    reviewDate: plan?.reviewDate ?? addDaysToDate(today, DEFAULT_REVIEW_INTERVAL_DAYS),
     pendingSuggestions: [],
   });
   const { control } = form;
@@ -65,6 +67,7 @@ export function PlanEditor({ studentId, subtitle, plan }: Props) {
         name="goals"
         label={t("plans.goals")}
         placeholder={t("plans.goalsPlaceholder")}
+        style={styles.goals}
       />
       <InterventionsField form={form} studentId={studentId} />
       {plan?.status !== "ended" && (
@@ -79,3 +82,5 @@ export function PlanEditor({ studentId, subtitle, plan }: Props) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ goals: { minHeight: 72 } });

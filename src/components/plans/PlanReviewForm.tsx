@@ -1,7 +1,5 @@
 import { dateSchema } from "@waymark/contract/common";
 import { newReviewSchema, type Plan, REVIEW_OUTCOMES } from "@waymark/contract/plans";
-import { addDays } from "date-fns/addDays";
-import { parseISO } from "date-fns/parseISO";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
@@ -9,7 +7,7 @@ import * as z from "zod";
 import { useMe } from "../../hooks/me.hooks";
 import { useReviewPlan } from "../../hooks/plans.hooks";
 import { useNewRecordId, useSchemaForm } from "../../hooks/useSchemaForm";
-import { formatDate } from "../../utils/format";
+import { addDaysToDate } from "../../utils/dates";
 import { ChipField } from "../form/ChipField";
 import { ChoiceField } from "../form/ChoiceField";
 import { DateField } from "../form/DateField";
@@ -18,7 +16,7 @@ import { TextField } from "../form/TextField";
 import { AppText } from "../ui/AppText";
 import { Footnote } from "../ui/Footnote";
 import { SectionHeader } from "../ui/SectionHeader";
-import { getDefaultReviewDate } from "./plan-form";
+import { DEFAULT_REVIEW_INTERVAL_DAYS } from "./plan-form";
 import { describePlanStudent } from "./plan-text";
 import { ProgressTiles } from "./ProgressTiles";
 
@@ -38,7 +36,7 @@ export function PlanReviewForm({ plan }: { plan: Plan }) {
     outcome: "",
     note: "",
     endsPlan: false,
-    nextReviewDate: getDefaultReviewDate(today),
+    nextReviewDate: addDaysToDate(today, DEFAULT_REVIEW_INTERVAL_DAYS),
   });
   const { control } = form;
   const isEndingPlan = useWatch({ control, name: "endsPlan" });
@@ -84,7 +82,7 @@ export function PlanReviewForm({ plan }: { plan: Plan }) {
           control={control}
           name="nextReviewDate"
           label={t("plans.review.nextDate")}
-          minDate={formatDate(addDays(parseISO(today), 1), "iso")}
+          minDate={addDaysToDate(today, 1)}
         />
       )}
       <Footnote text={t("plans.visibility")} />

@@ -85,7 +85,7 @@ export const plans = {
     start: "Review plan",
     restart: "Review and restart",
     outcome: "Outcome",
-    outcomes: { met: "Goals met", improving: "Improving", unchanged: "No change", worse: "Worse" },
+    outcomes: { met: "Goals met", improving: "Better", unchanged: "No change", worse: "Worse" },
     note: "Note (optional)",
     nextStep: "What happens next?",
     continuePlan: "Continue",

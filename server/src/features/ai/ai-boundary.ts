@@ -10,8 +10,8 @@ import type { Locale } from "@waymark/contract/locale";
 import type { Logger } from "pino";
 import type * as z from "zod";
 
-import { HttpError, RATE_LIMITED } from "../../http/errors";
-import type { RateCounterFactory } from "../../http/rate-limit";
+import { HttpError } from "../../http/errors";
+import { assertWithinLimit, type RateCounterFactory } from "../../http/rate-limit";
 import type { AiClient, AiPath } from "../../outbound/ai";
 import { createSeatingReplySchema, suggestionsReplySchema } from "./ai-replies";
 import { AI_FAILED, AI_NOT_SET_UP } from "./ai.errors";
@@ -63,8 +63,7 @@ export function createAiBoundary(
     replySchema: z.ZodType<Reply>,
   ): Promise<Reply> {
     if (!ai) throw new HttpError(AI_NOT_SET_UP);
-    const { count, retryAfterSeconds } = await requestCounter.incrementCount(actorId);
-    if (count > MAX_AI_REQUESTS_PER_WINDOW) throw new HttpError(RATE_LIMITED, retryAfterSeconds);
+    assertWithinLimit(await requestCounter.incrementCount(actorId), MAX_AI_REQUESTS_PER_WINDOW);
     try {
       return replySchema.parse(await ai.postPayload(path, payload, locale));
     } catch (error) {
