@@ -116,27 +116,36 @@ test("a failing, refusing, nonsensical or slow AI leaves the editor usable", asy
   ]);
 });
 
-test("an unsaved edit survives a restart and a conflicting save", async ({ app }) => {
+test("an edit to the interventions survives a conflicting save", async ({ app }) => {
   await openDemoPlan(app);
   await app.pressButton("Edit plan");
-  await app.pressButton("Edit: Two-minute morning check-in");
-  await app.pressButton("Remove");
   await app.pressButton(/^Edit: Write one if-then plan/);
-  await app.fillField("What will be done", "Call home on Mondays.");
   await app.checkScreen("plan-editor-intervention");
+  await app.pressButton("Remove");
 
-  await app.page.reload();
-  await expect(app.getText("Your unsaved draft is back.")).toBeVisible();
-  const { id } = await fetchPlan(app, "Attend nine");
-  await app.callApi("teacher", "PATCH", `/plans/${id}`, { goals: GOALS });
+  const { id, interventions } = await fetchPlan(app, "Attend nine");
+  await app.callApi("teacher", "PATCH", `/plans/${id}`, {
+    interventions: [{ text: "Saved on another phone.", source: "manual" }],
+  });
   await app.pressButton("Save plan");
   await expect(app.getText(/changed somewhere else/)).toBeVisible();
   await app.pressButton("Save plan");
 
   await expect(app.getText("Plan saved.")).toBeVisible();
-  expect((await app.callApi("teacher", "GET", `/plans/${id}`)).interventions).toEqual([
-    { text: "Call home on Mondays.", source: "manual" },
-  ]);
+  expect((await fetchPlan(app, "Attend nine")).interventions).toEqual([interventions[0]]);
+});
+
+test("an unsaved plan survives a restart", async ({ app }) => {
+  await startNewPlan(app);
+  await app.pressButton("Add my own: Interventions");
+  await app.fillField("What will be done", "Call home on Mondays.");
+  await app.pressButton("Done");
+  await app.checkScreen("plan-editor-manual");
+
+  await app.page.reload();
+
+  await expect(app.getControl("textbox", "Goals")).toHaveValue(GOALS);
+  await expect(app.getText("Call home on Mondays.")).toBeVisible();
 });
 
 test("a review shows the student's progress and can end the plan", async ({ app }) => {
