@@ -5,7 +5,7 @@ import type { DemoContext } from "./context";
 
 export async function seedAlerts(
   { ownerDb, getId, getTime }: DemoContext,
-  caseId: string | undefined,
+  caseId: string,
 ): Promise<void> {
   const student = { schoolId: getId("riverside"), studentId: getId("student") };
   const fromId = getId("counsellor");

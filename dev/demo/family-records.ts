@@ -11,7 +11,8 @@ export async function seedFamilyRecords(context: DemoContext): Promise<void> {
     .select({ id: cases.id })
     .from(cases)
     .where(and(eq(cases.studentId, context.getId("student")), ne(cases.status, "closed")));
-  await seedTasks(context, activeCase?.id);
-  await seedAlerts(context, activeCase?.id);
+  if (!activeCase) throw new Error("seedFamilyRecords requires the active case of `student`");
+  await seedTasks(context, activeCase.id);
+  await seedAlerts(context, activeCase.id);
   await seedSurveys(context);
 }

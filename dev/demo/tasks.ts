@@ -3,7 +3,7 @@ import type { DemoContext } from "./context";
 
 export async function seedTasks(
   { ownerDb, getId, getDate, getTime }: DemoContext,
-  caseId: string | undefined,
+  caseId: string,
 ): Promise<void> {
   const sender = { schoolId: getId("riverside"), authorId: getId("counsellor") };
   const caseTask = { ...sender, studentId: getId("student"), caseId };

@@ -5,15 +5,16 @@ import { useTranslation } from "react-i18next";
 import { useSendAlert } from "../../hooks/alerts.hooks";
 import { useLinkedParents } from "../../hooks/family.hooks";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { CheckboxListField } from "../form/CheckboxListField";
 import { type AudienceProps, AudienceResolver } from "../sent/AudienceResolver";
 import { SendFormScreen } from "../sent/SendFormScreen";
 import { EmptyState } from "../ui/EmptyState";
 import { ReadScreen } from "../ui/ReadScreen";
 import { AlertFields } from "./AlertFields";
-import { RecipientsField } from "./RecipientsField";
 
 /** A class has no `parents` to pick from: its alert goes to every linked parent. */
 function NewAlertForm({ parents, ...props }: AudienceProps & { parents?: LinkedParent[] }) {
+  const { t } = useTranslation();
   const form = useSchemaForm(addressedAlertSchema, {
     kind: "recommendation",
     title: "",
@@ -22,7 +23,14 @@ function NewAlertForm({ parents, ...props }: AudienceProps & { parents?: LinkedP
   });
   return (
     <SendFormScreen {...props} kind="alert" form={form} write={useSendAlert(props.audience)}>
-      {parents && <RecipientsField control={form.control} parents={parents} />}
+      {parents && (
+        <CheckboxListField
+          control={form.control}
+          name="recipientIds"
+          label={t("alerts.fields.recipients")}
+          options={parents.map((parent) => ({ value: parent.parentId, label: parent.displayName }))}
+        />
+      )}
       <AlertFields control={form.control} />
     </SendFormScreen>
   );

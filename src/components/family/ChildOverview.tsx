@@ -26,12 +26,12 @@ export function ChildOverview({ child }: { child: ChildSummary }) {
     <>
       <RiskCard history={child.recentRisk} hasChart={false} />
       <LatestAlerts alerts={child.latestAlerts} />
+      {child.unansweredSurvey && <SurveyBanner survey={child.unansweredSurvey} />}
       <LatestReports
         studentId={child.id}
         studentName={child.displayName}
         reports={child.latestReports}
       />
-      {child.unansweredSurvey && <SurveyBanner survey={child.unansweredSurvey} />}
       <SectionHeader title={t("family.moreAbout", { name: getFirstName(child.displayName) })} />
       <RowGroup>
         {DETAIL_LINKS.map(({ screen, icon, tone }) => (
@@ -42,7 +42,7 @@ export function ChildOverview({ child }: { child: ChildSummary }) {
             onPress={() => openStudentScreen(screen, child.id, child.displayName)}
           />
         ))}
-        <AskToMeetRow studentId={child.id} />
+        <AskToMeetRow studentId={child.id} studentName={child.displayName} />
       </RowGroup>
       <ResultsVisibility />
     </>

@@ -22,7 +22,10 @@ const STEP_HOURS = 0.5;
 const MAX_FONT_SCALE = 2;
 
 /** Below this width, scaled with the text size, the stepper moves under the label. */
-const MIN_LABEL_WIDTH = 96;
+const MIN_LABEL_WIDTH = 80;
+
+/** A narrower window needs the icon's width for the label. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 interface Props {
   control: Control<SurveyAnswerInput, unknown, SurveyAnswerValues>;
@@ -31,7 +34,9 @@ interface Props {
 
 export function HoursField({ control, category }: Props) {
   const { t } = useTranslation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const dimensions = useWindowDimensions();
+  const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
+  const hasIcon = dimensions.width >= MIN_WINDOW_WIDTH_FOR_ICON * fontScale;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -49,7 +54,7 @@ export function HoursField({ control, category }: Props) {
     <View style={styles.field}>
       <View style={styles.row}>
         <View style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-          <IconTile {...CATEGORY_STYLES[category]} />
+          {hasIcon && <IconTile {...CATEGORY_STYLES[category]} />}
           <AppText variant="strong">{label}</AppText>
         </View>
         <Stepper
@@ -96,7 +101,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "flex-end",
-    rowGap: spacing.small,
+    gap: spacing.small,
   },
   label: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: spacing.medium },
   input: {

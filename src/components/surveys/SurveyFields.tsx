@@ -15,7 +15,7 @@ export function SurveyFields({ control }: { control: Control<SurveyWindow> }) {
     <>
       <Notice
         tone="success"
-        icon="phone-portrait"
+        icon="phone-portrait-outline"
         title={t("surveys.survey")}
         text={t("surveys.explanation")}
       />

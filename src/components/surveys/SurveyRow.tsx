@@ -20,7 +20,7 @@ export function SurveyRow({ survey }: { survey: Survey }) {
     <Row
       title={joinDetails(t("surveys.screenTime"), isParent && getFirstName(survey.studentName))}
       subtitle={capitaliseText(describeSurveyState(survey, school.today))}
-      leading={<IconTile icon="phone-portrait" tone={isOpen ? "primary" : "neutral"} />}
+      leading={<IconTile icon="phone-portrait-outline" tone={isOpen ? "primary" : "neutral"} />}
       pill={
         survey.answers.length > 0
           ? { text: t("surveys.answered"), tone: "success" }

@@ -8,7 +8,10 @@ import { IconTile } from "../ui/IconTile";
 import { Row } from "../ui/Row";
 import { abbreviateNote, buildTaskPill, describeTaskTiming } from "./task-text";
 
-const KIND_ICONS = { task: "checkbox", recommendation: "bulb" } as const;
+const ICONS = {
+  task: { open: "square-outline", done: "checkbox" },
+  recommendation: { open: "bulb", done: "bulb" },
+} as const;
 
 /** Opens the task for its student, and its outcome for a counsellor. */
 export function TaskRow({ task }: { task: Task }) {
@@ -26,7 +29,7 @@ export function TaskRow({ task }: { task: Task }) {
       }
       leading={
         <IconTile
-          icon={KIND_ICONS[task.kind]}
+          icon={ICONS[task.kind][task.status]}
           tone={task.status === "done" ? "success" : "primary"}
         />
       }

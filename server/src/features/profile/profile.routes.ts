@@ -26,7 +26,7 @@ export const profileRoutes = [
         isStaff ? getPlansSection(actor, id) : null,
         isStaff ? getRequestsSection(actor, id, now) : null,
         isCounsellor ? getCasesSection(actor, id) : null,
-        isCounsellor ? getFamilySection(actor, id) : null,
+        isCounsellor ? getFamilySection(id) : null,
         isCounsellor ? getCareersSection(id, locale) : null,
         isStaff ? logRecordOpened(actor, "profile_opened", id, now) : null,
       ]);
