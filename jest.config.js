@@ -12,7 +12,7 @@ module.exports = {
       transform: { "\\.[jt]s$": "@swc/jest" },
       // These ship only as ES modules.
       transformIgnorePatterns: [
-        "^(?!.*/(is-stream|zip-stream|compress-commons|crc32-stream|fontkit|unicode-properties|unicode-trie|dfa|linebreak)/).*/node_modules/",
+        "^(?!.*/(fontkit|unicode-properties|unicode-trie|dfa|linebreak)/).*/node_modules/",
       ],
       setupFiles: [seedProperties],
     },

@@ -14,6 +14,7 @@ import { createLogger } from "../server/src/logger";
 import { exitWithError, OperatorError } from "../server/src/operator-error";
 import { startBackend } from "./backend";
 import { dropDatabase } from "./databases";
+import { loadOccupations } from "./demo/careers";
 import { CAST } from "./demo/cast";
 import { loadDemo } from "./demo/load-demo";
 import { createDevApi } from "./dev-api";
@@ -59,6 +60,8 @@ async function runDevelopment(): Promise<void> {
   const backend = await startBackend(DATABASE_NAME, createLogger("warn"));
   const { dependencies, inbox } = backend;
   if ((await dependencies.ownerDb.$count(schools)) === 0) await loadDemo(dependencies);
+  const { OCCUPATIONS_PATH } = process.env;
+  if (OCCUPATIONS_PATH) await loadOccupations(dependencies.ownerDb, OCCUPATIONS_PATH);
   inbox.on("message", ({ channel, to, text }) => console.log(`[${channel} to ${to}] ${text}`));
 
   const host = flags.phone ? findLanAddress() : LOOPBACK;
