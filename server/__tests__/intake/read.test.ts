@@ -1,7 +1,7 @@
 import path from "node:path";
 
 import fc from "fast-check";
-import { zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import Papa from "papaparse";
 
 import { listInputFiles } from "../../src/intake/read/input-files";
@@ -141,7 +141,29 @@ describe("xlsx", () => {
     expect(await readCells(workbook, "scores.xlsx")).toEqual([{ student_id: "S1", score }]);
   });
 
-  test("refuses a workbook with several filled sheets", async () => {
+  test("finds the table away from the corner of a later sheet", async () => {
+    const workbook = await buildWorkbook([
+      { sheet: "Read me", data: [["Exported in October"]] },
+      { sheet: "Data", data: [[], [null, ...HEADER], [null, "S1", { value: 0.85, format: "0%" }]] },
+    ]);
+    expect(await readCells(workbook, "scores.xlsx")).toEqual([{ student_id: "S1", score: "85%" }]);
+  });
+
+  test("refuses a formula error", async () => {
+    const parts = unzipSync(await buildWorkbook([HEADER, ["S1", 7]]));
+    const sheetPath = "xl/worksheets/sheet1.xml";
+    parts[sheetPath] = strToU8(
+      strFromU8(parts[sheetPath]).replace(
+        /<c r="B2".*?<\/c>/,
+        '<c r="B2" t="e"><v>#DIV/0!</v></c>',
+      ),
+    );
+    await expect(readCells(zipSync(parts), "scores.xlsx")).rejects.toThrow(
+      "cell B2 holds a formula error",
+    );
+  });
+
+  test("refuses a workbook with tables on several sheets", async () => {
     const workbook = await buildWorkbook(
       ["9-A", "9-B"].map((sheet) => ({ sheet, data: [HEADER, ["S1", 7]] })),
     );

@@ -2,7 +2,7 @@ import { createFileError, ImportError } from "../problems";
 import { type CsvDialect, previewCsvLines, readCsvLines } from "./csv";
 import { findHeader, type HeaderCandidate, nameColumns } from "./header";
 import { getExtension, type InputFile } from "./input-files";
-import { readXlsxLines } from "./xlsx";
+import { readWorksheets } from "./xlsx";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const SPACE_BEFORE_QUOTE = /^ +"/;
@@ -37,9 +37,37 @@ interface Sheet {
   readLines: () => AsyncIterable<string[][]> | Iterable<string[][]>;
 }
 
+function pickBestHeader<Candidate extends { header: HeaderCandidate }>(
+  candidates: Candidate[],
+): Candidate {
+  return candidates.reduce((best, candidate) =>
+    candidate.header.matchCount > best.header.matchCount ? candidate : best,
+  );
+}
+
+/** The table is on the sheet that has its header. Other sheets may hold notes. */
 async function openWorkbook(file: InputFile, knownColumns: string[]): Promise<Sheet> {
-  const lines = await readXlsxLines(file);
-  return { header: findHeader(lines, knownColumns), readLines: () => [lines] };
+  const worksheets = (await readWorksheets(file)).map((worksheet) => ({
+    ...worksheet,
+    header: findHeader(worksheet.lines, knownColumns),
+  }));
+  const tableSheets = worksheets.filter(({ header }) => header.matchCount > 1);
+  if (tableSheets.length > 1) {
+    const names = tableSheets.map(({ name }) => `"${name}"`).join(", ");
+    throw createFileError(
+      file.name,
+      `several sheets hold data (${names}). Keep one of them in each workbook`,
+    );
+  }
+
+  const { header, lines, errorAddress } = pickBestHeader(worksheets);
+  if (errorAddress) {
+    throw createFileError(
+      file.name,
+      `cell ${errorAddress} holds a formula error. Correct it or clear it`,
+    );
+  }
+  return { header, readLines: () => [lines] };
 }
 
 /** The delimiter is the one that splits the header, whatever a title or decimal commas suggest. */
@@ -54,9 +82,7 @@ async function openText(
     const header = findHeader(await previewCsvLines(file, dialect), knownColumns);
     candidates.push({ header, dialect, readLines: () => readCsvLines(file, dialect) });
   }
-  return candidates.reduce((best, candidate) =>
-    candidate.header.matchCount > best.header.matchCount ? candidate : best,
-  );
+  return pickBestHeader(candidates);
 }
 
 /** Says why a line's cells may not be under their own headers, if so. */

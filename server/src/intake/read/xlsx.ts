@@ -5,13 +5,20 @@ import { fromBufferPromise } from "yauzl";
 
 import { createFileError } from "../problems";
 import type { InputFile } from "./input-files";
-import { findPercentCells } from "./xlsx-percent";
+import { listSheetMarks } from "./xlsx-marks";
 import { listZipEntries } from "./zip";
 
 /** A workbook is parsed in memory, so its limit is lower than that of streamed text. */
 const WORKBOOK_LIMITS = { maxFileCount: 1_000, maxMegabytes: 100 };
 /** What Excel shows. Further digits are binary floating-point error. */
 const SIGNIFICANT_DIGITS = 15;
+
+export interface Worksheet {
+  name: string;
+  /** Each line is an array of cell text. */
+  lines: string[][];
+  errorAddress?: string;
+}
 
 const formatNumber = (value: number) => String(Number(value.toPrecision(SIGNIFICANT_DIGITS)));
 
@@ -32,31 +39,26 @@ function formatCell(value: unknown, isPercent: boolean): string {
 async function readXmlParts(fileName: string, bytes: Buffer): Promise<Map<string, string>> {
   const entries = await listZipEntries(fileName, () => fromBufferPromise(bytes), WORKBOOK_LIMITS);
   const parts = new Map<string, string>();
-  for (const entry of entries.filter(({ name }) => name.endsWith(".xml"))) {
+  for (const entry of entries.filter(({ name }) => /\.(xml|rels)$/.test(name))) {
     parts.set(entry.name, await text(entry.readBytes()));
   }
   return parts;
 }
 
-/** Reads a workbook's only filled sheet as lines of cell text. */
-export async function readXlsxLines(file: InputFile): Promise<string[][]> {
+export async function readWorksheets(file: InputFile): Promise<Worksheet[]> {
   const bytes = await buffer(file.readBytes());
-  const percentCells = findPercentCells(await readXmlParts(file.name, bytes));
+  const marks = listSheetMarks(await readXmlParts(file.name, bytes));
   const sheets = await readWorkbook(bytes).catch((error: Error) => {
     throw createFileError(file.name, `it is not a readable workbook (${error.message})`);
   });
 
-  const filledSheets = sheets.filter(({ data }) => data.length > 0);
-  if (filledSheets.length > 1) {
-    const sheetNames = filledSheets.map(({ sheet }) => `"${sheet}"`).join(", ");
-    throw createFileError(
-      file.name,
-      `several sheets hold data (${sheetNames}). Keep one sheet in each workbook`,
+  return sheets.map(({ sheet, data }, sheetIndex) => {
+    const { percentRows, errorAddress } = marks[sheetIndex] ?? {};
+    const lines = data.map((line, rowIndex) =>
+      line.map((value, columnIndex) =>
+        formatCell(value, percentRows?.get(columnIndex)?.has(rowIndex) ?? false),
+      ),
     );
-  }
-  return (filledSheets[0]?.data ?? []).map((line, rowIndex) =>
-    line.map((value, columnIndex) =>
-      formatCell(value, percentCells.get(columnIndex)?.has(rowIndex) ?? false),
-    ),
-  );
+    return { name: sheet, lines, errorAddress };
+  });
 }
