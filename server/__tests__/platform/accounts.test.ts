@@ -34,6 +34,17 @@ describe("a reissued code", () => {
     await requestCode(CAST.student).expect(404);
   });
 
+  test("is not undone by a roster that still lists the old code", async () => {
+    const { displayName, privacyCode } = CAST.student;
+    const person = { person_id: "student", school_id: "riverside", role: "student" };
+    const people = [{ ...person, display_name: displayName, privacy_code: privacyCode }];
+    await reissueStudentCode();
+
+    await callPlatform("post", "/records", { records: { people } }).expect(200);
+
+    await requestCode(CAST.student).expect(404);
+  });
+
   test("ends the person's sessions", async () => {
     await reissueStudentCode();
 
