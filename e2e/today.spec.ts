@@ -60,9 +60,10 @@ test("the overview drills down from the school to a class", async ({ app }) => {
 
   await app.pressButton(/^Grade 10/);
   await app.pressButton(/^10-B · 30 students/);
-  await app.pressButton("See the students");
+  await app.pressButton("Students to see first");
 
-  await expect(app.getControl("heading", "10-B")).toBeVisible();
+  await expect(app.getButton(/^Umut Kara · 10-B/)).toBeVisible();
+  await expect(app.getButton(/^Işıl Yılmaz · 11-C/)).toHaveCount(0);
 });
 
 test("a teacher ticks an action item on Today", async ({ app, server }) => {

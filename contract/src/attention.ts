@@ -25,7 +25,7 @@ export const attentionItemSchema = studentWithRiskSchema
   });
 export type AttentionItem = z.infer<typeof attentionItemSchema>;
 
-const attentionFilterSchema = z.object({
+export const attentionFilterSchema = z.object({
   gradeLevel: z.coerce.number<number>().int().min(5).max(12).optional(),
   classId: idSchema.optional(),
 });

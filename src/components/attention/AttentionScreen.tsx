@@ -1,3 +1,5 @@
+import { attentionFilterSchema } from "@waymark/contract/attention";
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,11 +13,18 @@ import { AttentionRow } from "./AttentionRow";
 
 const VIEWS = ["active", "setAside"] as const;
 
+/** The filter that the route opens with: `gradeLevel` or `classId`, labelled by `name`. */
+function useRouteFilter(): FilterChoice | null {
+  const params = useLocalSearchParams<{ name?: string }>();
+  const filter = attentionFilterSchema.safeParse(params).data;
+  return filter && params.name ? { label: params.name, filter } : null;
+}
+
 export function AttentionScreen() {
   const { t } = useTranslation();
   const isCounsellor = useMe().role === "counsellor";
   const [view, setView] = useState<(typeof VIEWS)[number]>("active");
-  const [filterChoice, setFilterChoice] = useState<FilterChoice | null>(null);
+  const [filterChoice, setFilterChoice] = useState(useRouteFilter());
   const read = useAttention(filterChoice?.filter ?? {});
   const items = view === "active" ? read.data?.items : read.data?.setAsideItems;
   const explanation = t(`attention.views.${view}.explanation`);

@@ -14,7 +14,7 @@ import { SelAverages } from "./SelAverages";
 
 export function GroupDetails({ group, dates }: { group: Group; dates: string[] }) {
   const { t } = useTranslation();
-  const { summary, subgroups, subgroupsTitle, classId } = group;
+  const { name, summary, subgroups, subgroupsTitle, attentionFilter } = group;
   return (
     <>
       <GroupFigures group={summary} />
@@ -28,12 +28,14 @@ export function GroupDetails({ group, dates }: { group: Group; dates: string[] }
           <GroupRow key={subgroup.key} group={subgroup} />
         ))}
       </RowGroup>
-      {classId && (
+      {attentionFilter && (
         <Button
           variant="secondary"
           icon="people-outline"
           label={t("overview.seeStudents")}
-          onPress={() => router.push(`/staff/classes/${classId}`)}
+          onPress={() =>
+            router.push({ pathname: "/attention", params: { ...attentionFilter, name } })
+          }
         />
       )}
       <Footnote text={t("overview.explanation", { days: SURVEY_PERIOD_DAYS })} />

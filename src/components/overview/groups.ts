@@ -1,3 +1,4 @@
+import type { AttentionFilter } from "@waymark/contract/attention";
 import type { GroupSummary, Overview } from "@waymark/contract/overview";
 
 import { i18n } from "../../i18n/i18n";
@@ -10,7 +11,8 @@ export interface Group {
   summary: GroupSummary;
   subgroups: Group[];
   subgroupsTitle?: string;
-  classId?: string | null;
+  /** Selects the group's students in the attention list. Null if no filter does. */
+  attentionFilter: AttentionFilter | null;
 }
 
 function buildGradeGroup(grade: Overview["grades"][number]): Group {
@@ -20,7 +22,7 @@ function buildGradeGroup(grade: Overview["grades"][number]): Group {
     name: summary.className ?? i18n.t("overview.noClass"),
     summary,
     subgroups: [],
-    classId: summary.classId,
+    attentionFilter: summary.classId ? { classId: summary.classId } : null,
   }));
   return {
     key: String(level),
@@ -28,6 +30,7 @@ function buildGradeGroup(grade: Overview["grades"][number]): Group {
     summary: grade,
     subgroups: classGroups.sort((first, second) => compareText(first.name, second.name)),
     subgroupsTitle: i18n.t("overview.byClass"),
+    attentionFilter: level === null ? null : { gradeLevel: level },
   };
 }
 
@@ -40,6 +43,7 @@ export function findGroup(overview: Overview, schoolName: string, key: string | 
     summary: overview.school,
     subgroups: grades,
     subgroupsTitle: i18n.t("overview.byGrade"),
+    attentionFilter: null,
   };
   const gradesAndClasses = grades.flatMap((grade) => [grade, ...grade.subgroups]);
   return gradesAndClasses.find((group) => group.key === key) ?? school;

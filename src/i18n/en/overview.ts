@@ -21,7 +21,7 @@ export const overview = {
   noSel: "Nobody here has an SEL result yet.",
   openCaseCount_one: "1 open case",
   openCaseCount_other: "{{count}} open cases",
-  seeStudents: "See the students",
+  seeStudents: "Students to see first",
   explanation:
     "Each month shows every student’s latest index at its end. Surveys are those open in the last {{days}} days. Only the guidance unit sees this.",
 };

@@ -23,7 +23,7 @@ export const overview: typeof english = {
   noSel: "Burada henüz SDÖ sonucu olan öğrenci yok.",
   openCaseCount_one: "1 açık vaka",
   openCaseCount_other: "{{count}} açık vaka",
-  seeStudents: "Öğrencileri gör",
+  seeStudents: "Öncelikli öğrenciler",
   explanation:
     "Her ay, öğrencilerin o ayın sonundaki en güncel endeksini gösterir. Son {{days}} günde açık olan anketler sayılır. Bunu yalnızca rehberlik servisi görür.",
 };
