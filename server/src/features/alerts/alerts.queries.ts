@@ -7,11 +7,11 @@ import { users } from "../../db/schema/people";
 import { db } from "../../db/scope";
 import { buildPage, buildPageClauses } from "../../http/pagination";
 import { requireRow } from "../../http/records";
-import { isLinkedChild } from "../family/parents.queries";
 import {
   authorUsers,
   buildSentRecordColumns,
   formatIsoTimestamp,
+  isAboutLinkedChild,
   LATEST_RECORD_COUNT,
   maskCaseId,
   studentUsers,
@@ -95,5 +95,5 @@ export function listAlerts(studentId: string, cursor: string | undefined) {
 }
 
 export function listReceivedAlerts(cursor: string | undefined) {
-  return listAlertPage(isLinkedChild(alerts.studentId), cursor);
+  return listAlertPage(isAboutLinkedChild(alerts), cursor);
 }

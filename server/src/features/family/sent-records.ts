@@ -9,6 +9,7 @@ import type { surveys } from "../../db/schema/surveys";
 import type { tasks } from "../../db/schema/tasks";
 import { db } from "../../db/scope";
 import { updateVersioned } from "../../http/records";
+import { isLinkedChild } from "./parents.queries";
 
 type SentRecordTable = typeof tasks | typeof alerts | typeof surveys;
 type SentRecordChanges =
@@ -51,6 +52,11 @@ export function buildSentRecordColumns(table: SentRecordTable, authorId: AnyPgCo
     createdAt: table.createdAt,
     version: table.version,
   };
+}
+
+/** Filters both sides of the join to `studentUsers`. With one, PostgreSQL may scan all users. */
+export function isAboutLinkedChild(table: SentRecordTable) {
+  return and(isLinkedChild(table.studentId), isLinkedChild(studentUsers.id));
 }
 
 /** Null unless the actor is a counsellor, because a family must not learn that a case exists. */

@@ -7,10 +7,11 @@ import { surveyAnswers, surveys } from "../../db/schema/surveys";
 import { db } from "../../db/scope";
 import { buildPage, buildPageClauses } from "../../http/pagination";
 import { requireRow } from "../../http/records";
-import { isLinkedChild, listLinkedParents } from "../family/parents.queries";
+import { listLinkedParents } from "../family/parents.queries";
 import {
   buildSentRecordColumns,
   formatIsoTimestamp,
+  isAboutLinkedChild,
   LATEST_RECORD_COUNT,
   studentUsers,
 } from "../family/sent-records";
@@ -135,8 +136,5 @@ export function listSurveys(studentId: string, cursor: string | undefined) {
 }
 
 export function listReceivedSurveys(today: string, cursor: string | undefined) {
-  return listSurveyPage(
-    and(isLinkedChild(surveys.studentId), lte(surveys.openFrom, today)),
-    cursor,
-  );
+  return listSurveyPage(and(isAboutLinkedChild(surveys), lte(surveys.openFrom, today)), cursor);
 }
