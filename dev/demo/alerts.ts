@@ -3,7 +3,44 @@ import { randomUUID } from "node:crypto";
 import { alertRecipients, alerts } from "../../server/src/db/schema/alerts";
 import type { DemoContext } from "./context";
 
-export async function seedAlerts(
+const UNACKNOWLEDGED_WARNINGS = [
+  {
+    studentKey: "class9B-student4",
+    parentKey: "class9B-parent4",
+    dayOffset: -5,
+    title: "Homework not handed in",
+    text: "No homework has been handed in for three weeks. Please ask to meet so that we can make a plan.",
+  },
+  {
+    studentKey: "class11A-student7",
+    parentKey: "class11A-parent7",
+    dayOffset: -4,
+    title: "Leaving school early",
+    text: "Your child left before the last lesson twice last week. Please let us know whether you were aware.",
+  },
+];
+
+async function seedUnacknowledgedWarnings({ ownerDb, getId, getTime }: DemoContext): Promise<void> {
+  for (const { studentKey, parentKey, dayOffset, ...content } of UNACKNOWLEDGED_WARNINGS) {
+    const student = { schoolId: getId("riverside"), studentId: getId(studentKey) };
+    const alertId = randomUUID();
+    await ownerDb
+      .insert(alerts)
+      .values({
+        ...student,
+        ...content,
+        id: alertId,
+        fromId: getId("counsellor"),
+        kind: "warning",
+        createdAt: getTime(dayOffset),
+      });
+    await ownerDb
+      .insert(alertRecipients)
+      .values({ ...student, alertId, parentId: getId(parentKey) });
+  }
+}
+
+async function seedCastAlerts(
   { ownerDb, getId, getTime }: DemoContext,
   caseId: string,
 ): Promise<void> {
@@ -48,4 +85,9 @@ export async function seedAlerts(
       buildRecipient(warningId, "secondParent", getTime(-1, 18, 20)),
       buildRecipient(recommendationId, "parent", getTime(-9, 20, 5)),
     ]);
+}
+
+export async function seedAlerts(context: DemoContext, caseId: string): Promise<void> {
+  await seedCastAlerts(context, caseId);
+  await seedUnacknowledgedWarnings(context);
 }

@@ -1,11 +1,9 @@
 import { surveyWindowSchema } from "@waymark/contract/surveys";
-import { addDays } from "date-fns/addDays";
-import { parseISO } from "date-fns/parseISO";
 
 import { useMe } from "../../hooks/me.hooks";
 import { useOpenSurvey } from "../../hooks/surveys.hooks";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { formatDate } from "../../utils/format";
+import { addDaysToDate } from "../../utils/dates";
 import { type AudienceProps, AudienceResolver } from "../sent/AudienceResolver";
 import { SendFormScreen } from "../sent/SendFormScreen";
 import { SurveyFields } from "./SurveyFields";
@@ -16,7 +14,7 @@ function NewSurveyForm(props: AudienceProps) {
   const { today } = useMe().school;
   const form = useSchemaForm(surveyWindowSchema, {
     openFrom: today,
-    openTo: formatDate(addDays(parseISO(today), DEFAULT_DURATION_DAYS), "iso"),
+    openTo: addDaysToDate(today, DEFAULT_DURATION_DAYS),
   });
   return (
     <SendFormScreen {...props} kind="survey" form={form} write={useOpenSurvey(props.audience)}>
