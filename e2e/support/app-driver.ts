@@ -61,7 +61,7 @@ export class AppDriver {
     await this.requestCode(privacyCode);
     await this.getControl("heading", "Enter your code").waitFor();
     await this.fillField("One-time code", this.server.inbox.findLatestOtp(email));
-    await this.page.getByRole("navigation").waitFor();
+    await this.page.getByRole("navigation", { includeHidden: true }).waitFor();
   }
 
   /** Signs out through Settings, going back to a tab's first screen to reach it. */
