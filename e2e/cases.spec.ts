@@ -196,3 +196,26 @@ test("a colleague finds a case and takes it over", async ({ app }) => {
   await expect(app.getButton("Move back to open")).toBeVisible();
   await app.checkScreen("case-menu");
 });
+
+test("an unsaved note survives a restart and joins the student's history", async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.signIn("counsellor");
+  await page.goto(`/students/${server.getId("student")}?tab=support`);
+  const profileUrl = page.url();
+  await app.pressButton("Log a meeting");
+  await app.fillField("Notes", "Half a thought.");
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes("draft")));
+
+  await page.goto(profileUrl);
+  await app.pressButton("Log a meeting");
+  await expect(app.getControl("textbox", "Notes")).toHaveValue("Half a thought.");
+  await app.pressButton("Save");
+
+  await app.pressButton("See all: Meetings");
+  await app.checkScreen("meeting-history");
+  await app.pressButton(/^Meeting, /);
+  await expect(app.getText("Half a thought.")).toBeVisible();
+});

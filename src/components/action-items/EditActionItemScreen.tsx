@@ -10,6 +10,7 @@ import { useDeleteActionItem, useUpdateActionItem } from "../../hooks/action-ite
 import { useCase } from "../../hooks/cases.hooks";
 import { useBaseVersion, useSchemaForm } from "../../hooks/useSchemaForm";
 import { goBack } from "../../utils/navigation";
+import { buildDeleteAction } from "../cases/delete-action";
 import { FormScreen } from "../form/FormScreen";
 import { Notice } from "../ui/Notice";
 import { ReadScreen } from "../ui/ReadScreen";
@@ -23,34 +24,16 @@ function EditActionItemForm({ item, assignees }: { item: ActionItem; assignees: 
   const deletion = useDeleteActionItem();
   const version = useBaseVersion(item.version, form.formState.isDirty, write);
 
-  const deleteItem = () =>
-    deletion.sendRequest(
-      { params: { id } },
-      {
-        confirmation: {
-          title: t("actionItems.deleteTitle"),
-          message: t("actionItems.deleteText"),
-          confirmLabel: t("common.delete"),
-          isDestructive: true,
-        },
-        successMessage: t("actionItems.deleted"),
-        onSuccess: () => {
-          form.reset();
-          goBack();
-        },
-      },
-    );
+  function leaveForm(): void {
+    form.reset();
+    goBack();
+  }
 
   return (
     <FormScreen
       title={t("actionItems.edit")}
       subtitle={item.studentName}
-      action={{
-        icon: "trash-outline",
-        label: t("actionItems.delete"),
-        write: deletion,
-        onPress: deleteItem,
-      }}
+      action={buildDeleteAction("actionItems", deletion, id, leaveForm)}
       form={form}
       write={write}
       buildRequest={(fields) => ({ params: { id }, body: { ...fields, version } })}

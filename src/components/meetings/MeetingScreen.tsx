@@ -7,7 +7,7 @@ import { useRouteId } from "../../hooks/useRouteId";
 import { colors } from "../../theme";
 import { formatDate, joinDetails } from "../../utils/format";
 import { formatStaffName } from "../../utils/names";
-import { goBack } from "../../utils/navigation";
+import { buildDeleteAction } from "../cases/delete-action";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -71,34 +71,11 @@ export function MeetingScreen() {
   const read = useMeeting(id);
   const deletion = useDeleteMeeting();
   const canEdit = read.data?.canEdit;
-
-  const deleteMeeting = () =>
-    deletion.sendRequest(
-      { params: { id } },
-      {
-        confirmation: {
-          title: t("meetings.deleteTitle"),
-          message: t("meetings.deleteText"),
-          confirmLabel: t("common.delete"),
-          isDestructive: true,
-        },
-        successMessage: t("meetings.deleted"),
-        onSuccess: goBack,
-      },
-    );
-
   return (
     <ReadScreen
       title={t("meetings.meeting")}
       subtitle={read.data && joinDetails(read.data.studentName, read.data.className)}
-      action={
-        canEdit && {
-          icon: "trash-outline",
-          label: t("meetings.delete"),
-          write: deletion,
-          onPress: deleteMeeting,
-        }
-      }
+      action={canEdit && buildDeleteAction("meetings", deletion, id)}
       footer={
         canEdit && (
           <Button

@@ -6,7 +6,7 @@ import { useRouteId } from "../../hooks/useRouteId";
 import { colors } from "../../theme";
 import { formatDate, joinDetails } from "../../utils/format";
 import { formatStaffName } from "../../utils/names";
-import { goBack } from "../../utils/navigation";
+import { buildDeleteAction } from "../cases/delete-action";
 import { ResultsVisibility } from "../results/ResultsVisibility";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -22,10 +22,8 @@ function useHeaderAction(report: ReportDetail | undefined): HeaderProps["action"
   const pdfShare = useShareReportPdf();
   const deletion = useDeleteReport();
   if (!report) return false;
-  const request = { params: { id: report.id } };
-
   if (report.status === "final") {
-    const sharePdf = () => pdfShare.sendRequest(request);
+    const sharePdf = () => pdfShare.sendRequest({ params: { id: report.id } });
     return {
       icon: "share-outline",
       label: t("reports.sharePdf"),
@@ -33,26 +31,7 @@ function useHeaderAction(report: ReportDetail | undefined): HeaderProps["action"
       onPress: sharePdf,
     };
   }
-
-  const deleteDraft = () =>
-    deletion.sendRequest(request, {
-      confirmation: {
-        title: t("reports.deleteTitle"),
-        message: t("reports.deleteText"),
-        confirmLabel: t("common.delete"),
-        isDestructive: true,
-      },
-      successMessage: t("reports.deleted"),
-      onSuccess: goBack,
-    });
-  return (
-    report.canEdit && {
-      icon: "trash-outline",
-      label: t("reports.delete"),
-      write: deletion,
-      onPress: deleteDraft,
-    }
-  );
+  return report.canEdit && buildDeleteAction("reports", deletion, report.id);
 }
 
 export function ReportScreen() {

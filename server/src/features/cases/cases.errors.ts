@@ -1,7 +1,7 @@
 import { findDatabaseError } from "../../db/errors";
 import { defineError, type ErrorDefinition, HttpError } from "../../http/errors";
 
-export const CASE_CLOSED = defineError(422, "case_closed", {
+const CASE_CLOSED = defineError(422, "case_closed", {
   en: "This case is closed. Reopen it to make changes.",
   tr: "Bu vaka kapalı. Değişiklik yapmak için yeniden açın.",
 });
