@@ -219,3 +219,19 @@ test("an unsaved note survives a restart and joins the student's history", async
   await app.pressButton(/^Meeting, /);
   await expect(app.getText("Half a thought.")).toBeVisible();
 });
+
+test("deleting an edited action item does not ask about unsaved changes", async ({ app, page }) => {
+  await app.signIn("counsellor");
+  await page.goto("/action-items");
+  await expect(app.getButton(/^Book a quiet room.*Overdue$/)).toBeVisible();
+  await app.checkScreen("action-items");
+  await app.pressButton(/^Book a quiet room/);
+  await app.pressButton(/^Book a quiet room for the next exam, You/);
+  await app.fillField("What needs doing", "No longer needed");
+
+  await app.pressButton("Delete action item");
+  await app.pressDialogButton("Delete");
+
+  await expect(app.getButton("Add: Action items")).toBeVisible();
+  await expect(app.getText("Book a quiet room")).toBeHidden();
+});

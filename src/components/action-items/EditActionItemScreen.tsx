@@ -4,6 +4,7 @@ import {
   type Assignee,
 } from "@waymark/contract/action-items";
 import { useLocalSearchParams } from "expo-router";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDeleteActionItem, useUpdateActionItem } from "../../hooks/action-items.hooks";
@@ -16,7 +17,13 @@ import { Notice } from "../ui/Notice";
 import { ReadScreen } from "../ui/ReadScreen";
 import { ActionItemFormFields } from "./ActionItemFormFields";
 
-function EditActionItemForm({ item, assignees }: { item: ActionItem; assignees: Assignee[] }) {
+interface FormProps {
+  item: ActionItem;
+  assignees: Assignee[];
+  onDeleted: () => void;
+}
+
+function EditActionItemForm({ item, assignees, onDeleted }: FormProps) {
   const { t } = useTranslation();
   const { id, text, assigneeId, dueDate } = item;
   const form = useSchemaForm(actionItemFieldsSchema, { text, assigneeId, dueDate });
@@ -24,16 +31,11 @@ function EditActionItemForm({ item, assignees }: { item: ActionItem; assignees: 
   const deletion = useDeleteActionItem();
   const version = useBaseVersion(item.version, form.formState.isDirty, write);
 
-  function leaveForm(): void {
-    form.reset();
-    goBack();
-  }
-
   return (
     <FormScreen
       title={t("actionItems.edit")}
       subtitle={item.studentName}
-      action={buildDeleteAction("actionItems", deletion, id, leaveForm)}
+      action={buildDeleteAction("actionItems", deletion, id, onDeleted)}
       form={form}
       write={write}
       buildRequest={(fields) => ({ params: { id }, body: { ...fields, version } })}
@@ -50,7 +52,22 @@ export function EditActionItemScreen() {
   const params = useLocalSearchParams<{ id: string; itemId: string }>();
   const read = useCase(params.id);
   const item = read.data?.actionItems.find(({ id }) => id === params.itemId);
-  if (read.data && item) return <EditActionItemForm item={item} assignees={read.data.assignees} />;
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // Going back after the form has unmounted skips its question about unsaved changes.
+  useEffect(() => {
+    if (isDeleted) goBack();
+  }, [isDeleted]);
+
+  if (read.data && item && !isDeleted) {
+    return (
+      <EditActionItemForm
+        item={item}
+        assignees={read.data.assignees}
+        onDeleted={() => setIsDeleted(true)}
+      />
+    );
+  }
   return (
     <ReadScreen title={t("actionItems.edit")} read={read}>
       {() => <Notice tone="warning" title={t("actionItems.deleted")} />}
