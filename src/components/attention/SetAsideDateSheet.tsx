@@ -1,10 +1,8 @@
 import type { AttentionItem } from "@waymark/contract/attention";
-import { addDays } from "date-fns/addDays";
-import { parseISO } from "date-fns/parseISO";
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../hooks/me.hooks";
-import { formatDate } from "../../utils/format";
+import { addDaysToDate } from "../../utils/dates";
 import { DateSheet } from "../form/DateSheet";
 import { useSetAside } from "./useSetAside";
 
@@ -16,7 +14,7 @@ export function SetAsideDateSheet({ item, onClose }: { item: AttentionItem; onCl
     <DateSheet
       title={t("attention.returnDate")}
       value={undefined}
-      minDate={formatDate(addDays(parseISO(today), 1), "iso")}
+      minDate={addDaysToDate(today, 1)}
       onPick={(date) => void setAsideUntil(date)}
       onClose={onClose}
     />
