@@ -8,16 +8,19 @@ import type * as z from "zod";
 import { getLocale } from "../i18n/i18n";
 import type { WriteState } from "./useWrite";
 
-/** A form validated by a contract schema. Untouched fields follow `values` as fresher data loads. */
+/** A form validated by a contract schema. Until it is edited, it follows `values` as data loads. */
 export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   values: NoInfer<Input>,
 ) {
-  return useForm<Input, unknown, Output>({
+  const [baseValues, setBaseValues] = useState(values);
+  const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: (issue) => createErrorMap(getLocale())(issue) }),
-    values,
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
+    values: baseValues,
   });
+  if (!form.formState.isDirty && JSON.stringify(values) !== JSON.stringify(baseValues))
+    setBaseValues(values);
+  return form;
 }
 
 /** The id for the record that a screen creates. A retry reuses it, so one record results. */

@@ -41,7 +41,8 @@ export function classifyError(error: unknown): ErrorDefinition {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const { status, code, reason } = classifyError(error);
-    if (status >= 500) logger.error({ err: error, code }, "request failed");
+    if (status >= 500 && !(error instanceof HttpError))
+      logger.error({ err: error, code }, "request failed");
 
     const retryAfterSeconds = error instanceof HttpError ? error.retryAfterSeconds : undefined;
     if (retryAfterSeconds !== undefined) response.set("Retry-After", String(retryAfterSeconds));

@@ -4,7 +4,6 @@ import {
   type Assignee,
 } from "@waymark/contract/action-items";
 import { useLocalSearchParams } from "expo-router";
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDeleteActionItem, useUpdateActionItem } from "../../hooks/action-items.hooks";
@@ -20,10 +19,9 @@ import { ActionItemFormFields } from "./ActionItemFormFields";
 interface FormProps {
   item: ActionItem;
   assignees: Assignee[];
-  onDeleted: () => void;
 }
 
-function EditActionItemForm({ item, assignees, onDeleted }: FormProps) {
+function EditActionItemForm({ item, assignees }: FormProps) {
   const { t } = useTranslation();
   const { id, text, assigneeId, dueDate } = item;
   const form = useSchemaForm(actionItemFieldsSchema, { text, assigneeId, dueDate });
@@ -31,11 +29,16 @@ function EditActionItemForm({ item, assignees, onDeleted }: FormProps) {
   const deletion = useDeleteActionItem();
   const version = useBaseVersion(item.version, form.formState.isDirty, write);
 
+  function leaveForm(): void {
+    form.reset();
+    goBack();
+  }
+
   return (
     <FormScreen
       title={t("actionItems.edit")}
       subtitle={item.studentName}
-      action={buildDeleteAction("actionItems", deletion, id, onDeleted)}
+      action={buildDeleteAction("actionItems", deletion, id, leaveForm)}
       form={form}
       write={write}
       buildRequest={(fields) => ({ params: { id }, body: { ...fields, version } })}
@@ -52,22 +55,7 @@ export function EditActionItemScreen() {
   const params = useLocalSearchParams<{ id: string; itemId: string }>();
   const read = useCase(params.id);
   const item = read.data?.actionItems.find(({ id }) => id === params.itemId);
-  const [isDeleted, setIsDeleted] = useState(false);
-
-  // Going back after the form has unmounted skips its question about unsaved changes.
-  useEffect(() => {
-    if (isDeleted) goBack();
-  }, [isDeleted]);
-
-  if (read.data && item && !isDeleted) {
-    return (
-      <EditActionItemForm
-        item={item}
-        assignees={read.data.assignees}
-        onDeleted={() => setIsDeleted(true)}
-      />
-    );
-  }
+  if (read.data && item) return <EditActionItemForm item={item} assignees={read.data.assignees} />;
   return (
     <ReadScreen title={t("actionItems.edit")} read={read}>
       {() => <Notice tone="warning" title={t("actionItems.deleted")} />}

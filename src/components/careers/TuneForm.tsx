@@ -32,7 +32,7 @@ export function TuneForm({ storedRatings }: { storedRatings: InterestRatings | n
 
   function resetRatings(): Promise<void> {
     // Drops unsaved changes, so that leaving does not ask about them.
-    form.reset(undefined, { keepDirty: false, keepDirtyValues: false });
+    form.reset();
     return resetWrite.sendRequest(
       { params },
       { successMessage: t("careers.tune.resetMessage"), onSuccess: goBack },

@@ -1,6 +1,6 @@
 import { useNavigationContainerRef } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -53,10 +53,20 @@ export function FormScreen<Values extends FieldValues, Output, Input, Result>(
   const navigation = useNavigationContainerRef();
   const { isDirty } = useFormState({ control: form.control });
   const discardDraft = useDraft(form, draftKey);
-  const isSaved = useRef(false);
+
+  // `isDirty` changes only on the next render, after a save or a reset has already navigated.
+  const hasUnsavedChanges = useRef(false);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { isDirty: true },
+        callback: (state) => (hasUnsavedChanges.current = state.isDirty === true),
+      }),
+    [form],
+  );
 
   async function confirmLeaving(): Promise<boolean> {
-    if (isSaved.current) return true;
+    if (!hasUnsavedChanges.current) return true;
     const isConfirmed = await askConfirmation({
       title: t("form.discardTitle"),
       message: t("form.discardText"),
@@ -73,7 +83,7 @@ export function FormScreen<Values extends FieldValues, Output, Input, Result>(
   });
 
   function handleSaved(result: Result): void {
-    isSaved.current = true;
+    hasUnsavedChanges.current = false;
     discardDraft();
     onSaved(result);
   }

@@ -18,7 +18,7 @@ import { useCurrentRisk } from "./useCurrentRisk";
 export function RiskScreen() {
   const { t } = useTranslation();
   const { role } = useMe();
-  const { studentId, header } = useStudentSubject(t("risk.title"));
+  const { studentId, studentName, header } = useStudentSubject(t("risk.title"));
   const read = useRiskHistory(studentId);
   const risk = useCurrentRisk(read.data?.items);
   return (
@@ -40,7 +40,7 @@ export function RiskScreen() {
           )}
           <RowGroup>
             {risk && role === "student" && <NextStepRow risk={risk} />}
-            {!isStaffRole(role) && <AskToMeetRow studentId={studentId} />}
+            {!isStaffRole(role) && <AskToMeetRow studentId={studentId} studentName={studentName} />}
           </RowGroup>
           {risk && <ResultsVisibility />}
         </>

@@ -49,7 +49,7 @@ export function SeatingEditor({ classId, className, roster, plan }: Props) {
   }
 
   function leaveEditor(): void {
-    form.reset(undefined, { keepDirty: false, keepDirtyValues: false });
+    form.reset();
     goBack();
   }
 

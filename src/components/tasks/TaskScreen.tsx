@@ -26,7 +26,7 @@ function TaskProgressForm({ task }: { task: Task }) {
       { params, body: { ...note, status: "open", version } },
       {
         successMessage: t("tasks.undone"),
-        onSuccess: () => form.reset(note, { keepDirty: false, keepDirtyValues: false }),
+        onSuccess: () => form.reset(note),
       },
     ),
   );
