@@ -1,7 +1,17 @@
 import { type Scores, TEST_KINDS } from "@waymark/contract/results";
-import { RISK_WEIGHTS } from "@waymark/contract/risk";
+import { RISK_WEIGHTS, type RiskInputs } from "@waymark/contract/risk";
 import { sql } from "drizzle-orm";
-import { date, jsonb, pgEnum, pgTable, primaryKey, smallint, unique } from "drizzle-orm/pg-core";
+import {
+  date,
+  index,
+  json,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  unique,
+} from "drizzle-orm/pg-core";
 
 import { defineDecimalColumn, defineIdColumn, defineStudentColumns } from "../columns";
 import { allowSelect, canSeeStudent } from "../policies";
@@ -51,6 +61,28 @@ export const riskSnapshots = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.studentId, table.date] }),
+    referenceStudent(table),
+    allowSelect(canSeeStudent(table)),
+  ],
+);
+
+/**
+ * One row per student, derived from `risk_snapshots` by a trigger. School-wide lists scan this
+ * instead of looking up each student's snapshots.
+ */
+export const riskSummaries = pgTable(
+  "risk_summaries",
+  {
+    ...defineStudentColumns(),
+    /** The last two snapshots, newest first. `json` is sent as stored, unlike `jsonb`. */
+    recent: json().$type<(RiskInputs & { index: number | null })[]>().notNull(),
+    /** Every snapshot's date, oldest first, and its index at the same position. */
+    dates: date().array().notNull(),
+    indexes: smallint().array().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.studentId] }),
+    index().on(table.schoolId),
     referenceStudent(table),
     allowSelect(canSeeStudent(table)),
   ],
