@@ -1,4 +1,4 @@
-import { riskSnapshots, testResults } from "../../../src/db/schema/results";
+import { riskSnapshots, riskSummaries, testResults } from "../../../src/db/schema/results";
 import { insertSnapshot, insertTestResult } from "../../support/fixtures";
 import { createPerStudentSeeder } from "../seed-per-student";
 import { expectSelectOnly, VISIBLE_STUDENTS } from "../student-visibility";
@@ -16,4 +16,10 @@ export const riskSnapshotsEntry = {
   table: riskSnapshots,
   updateColumn: "attendance",
   seedRows: createPerStudentSeeder(insertSnapshot),
+};
+
+export const riskSummariesEntry = {
+  ...riskSnapshotsEntry,
+  table: riskSummaries,
+  updateColumn: "dates",
 };

@@ -22,10 +22,9 @@ const joinWithCommas = (fragments: SQL[]) => sql.join(fragments, sql`, `);
 
 const getIndexColumn = (date: string) => sql.identifier(`index_on_${date}`);
 
-const selectIndexOn = (date: string) => sql`(
-  select index from risk_snapshots
-  where student_id = profile.user_id and date <= ${date} order by date desc limit 1
-) as ${getIndexColumn(date)}`;
+// `width_bucket` finds the position of the last snapshot on or before `date`.
+const selectIndexOn = (date: string) =>
+  sql`summary.indexes[width_bucket(${date}::date, summary.dates)] as ${getIndexColumn(date)}`;
 
 function countBandsOn(date: string) {
   const index = getIndexColumn(date);
@@ -61,6 +60,8 @@ export async function listClassTotals(
         ) as sel_scores
       from student_profiles as profile
       join users on users.id = profile.user_id
+      left join risk_summaries as summary
+        on summary.student_id = profile.user_id and summary.school_id = ${schoolId}
       where profile.school_id = ${schoolId}
         and users.school_id = ${schoolId} and users.role = 'student' and users.active
     ),

@@ -1,45 +1,34 @@
-import {
-  findRiskFlags,
-  getRiskBand,
-  type RiskInputs,
-  type RiskSnapshot,
-} from "@waymark/contract/risk";
+import { findRiskFlags, getRiskBand, type RiskSnapshot } from "@waymark/contract/risk";
 import type { StudentWithRisk } from "@waymark/contract/students";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
 import { classes, studentProfiles, users } from "../../db/schema/people";
-import { riskSnapshots } from "../../db/schema/results";
+import { riskSnapshots, riskSummaries } from "../../db/schema/results";
 import { type Actor, db } from "../../db/scope";
 import { studentColumns } from "./students.queries";
 
+// One JSON value is parsed natively, which is faster than decoding each field of each row.
 const riskHistoryQuery = db
   .select({
-    date: riskSnapshots.date,
-    index: riskSnapshots.index,
-    attendance: riskSnapshots.attendance,
-    gradeAvg: riskSnapshots.gradeAvg,
-    selAvg: riskSnapshots.selAvg,
+    snapshots: sql<Omit<RiskSnapshot, "band">[] | null>`json_agg(json_build_object(
+      'date', date, 'index', index,
+      'inputs', json_build_object('attendance', attendance, 'gradeAvg', grade_avg, 'selAvg', sel_avg)
+    ) order by date)`,
   })
   .from(riskSnapshots)
   .where(eq(riskSnapshots.studentId, sql.placeholder("studentId")))
-  .orderBy(riskSnapshots.date)
   .prepare("risk_history");
 
 /** Oldest first. */
 export async function listRiskHistory(studentId: string): Promise<RiskSnapshot[]> {
-  const rows = await riskHistoryQuery.execute({ studentId });
-  return rows.map(({ date, index, attendance, gradeAvg, selAvg }) => ({
+  const [history] = await riskHistoryQuery.execute({ studentId });
+  return (history?.snapshots ?? []).map(({ date, index, inputs }) => ({
     date,
     index,
     band: getRiskBand(index),
-    inputs: { attendance, gradeAvg, selAvg },
+    inputs,
   }));
 }
-
-const latestTwoSnapshots = sql<(RiskInputs & { index: number | null })[]>`array_to_json(array(
-  select json_build_object('index', index, 'attendance', attendance, 'gradeAvg', grade_avg, 'selAvg', sel_avg)
-  from ${riskSnapshots} where student_id = ${studentProfiles.userId} order by date desc limit 2
-))`;
 
 /** The actor's current students with their latest index and flags, narrowed by `condition`. */
 export async function listStudentsWithRisk(
@@ -51,11 +40,18 @@ export async function listStudentsWithRisk(
       ...studentColumns,
       classId: studentProfiles.classId,
       gradeLevel: studentProfiles.gradeLevel,
-      snapshots: latestTwoSnapshots,
+      recent: riskSummaries.recent,
     })
     .from(studentProfiles)
     .innerJoin(users, eq(users.id, studentProfiles.userId))
     .leftJoin(classes, eq(classes.id, studentProfiles.classId))
+    .leftJoin(
+      riskSummaries,
+      and(
+        eq(riskSummaries.studentId, studentProfiles.userId),
+        eq(riskSummaries.schoolId, actor.schoolId),
+      ),
+    )
     .where(
       and(
         eq(studentProfiles.schoolId, actor.schoolId),
@@ -65,11 +61,16 @@ export async function listStudentsWithRisk(
       ),
     );
 
-  return rows.map(({ snapshots: [current, previous], ...student }) => {
+  return rows.map(({ id, displayName, className, classId, gradeLevel, recent }) => {
+    const [current, previous] = recent ?? [];
     const index = current?.index ?? null;
     const previousIndex = previous?.index ?? null;
     return {
-      ...student,
+      id,
+      displayName,
+      className,
+      classId,
+      gradeLevel,
       index,
       band: getRiskBand(index),
       indexChange: index === null || previousIndex === null ? null : index - previousIndex,
