@@ -6,7 +6,21 @@ import { createRoutes } from "./features/routes";
 import { createErrorHandler } from "./http/error-handler";
 import { HttpError, HTTPS_REQUIRED, UNKNOWN_ROUTE } from "./http/errors";
 import { logRequests } from "./http/request-log";
-import { createRouter } from "./http/router";
+import { mountRoutes } from "./http/router";
+
+/** The API serves only JSON: a browser may load nothing from it, and page-only headers are off. */
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
 
 const forbidCaching: RequestHandler = (_request, response, next) => {
   response.setHeader("Cache-Control", "no-store");
@@ -25,10 +39,10 @@ export function createApp(dependencies: Dependencies): Express {
   app.disable("etag");
   app.disable("x-powered-by");
   app.use(logRequests(dependencies.logger));
-  app.use(helmet());
+  app.use(setSecurityHeaders);
   app.use(forbidCaching);
   if (TRUST_PROXY) app.use(refuseForwardedPlainHttp);
-  app.use(createRouter(createRoutes(dependencies), dependencies));
+  mountRoutes(app, createRoutes(dependencies), dependencies);
   app.use(() => {
     throw new HttpError(UNKNOWN_ROUTE);
   });

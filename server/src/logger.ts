@@ -1,11 +1,12 @@
-import { AsyncLocalStorage } from "node:async_hooks";
-
-import { type DestinationStream, type Level, type Logger, pino } from "pino";
+import {
+  destination as createDestination,
+  type DestinationStream,
+  type Level,
+  type Logger,
+  pino,
+} from "pino";
 
 import { unwrapQueryError } from "./db/errors";
-
-/** Every line that is logged while a request is served carries that request's id. */
-export const requestIdStorage = new AsyncLocalStorage<string>();
 
 /** Messages from PostgreSQL, SMTP and HTTP clients can quote user data, so none is logged. */
 function serialiseError(error: unknown) {
@@ -24,12 +25,10 @@ function serialiseError(error: unknown) {
 }
 
 export function createLogger(level: Level, destination?: DestinationStream): Logger {
-  return pino(
-    {
-      level,
-      serializers: { err: serialiseError },
-      mixin: () => ({ requestId: requestIdStorage.getStore() }),
-    },
-    destination,
-  );
+  return pino({ level, serializers: { err: serialiseError } }, destination);
+}
+
+/** Writes lines in batches, within a tenth of a second. pino writes the rest when the process exits. */
+export function createBufferedStdout(): DestinationStream {
+  return createDestination({ sync: false, minLength: 4096, periodicFlush: 100 });
 }

@@ -6,9 +6,10 @@ import { createDependencies } from "./dependencies";
 import { JOBS } from "./features/jobs";
 import { createHttpServer, readTlsIdentity } from "./http/create-server";
 import { startListening } from "./http/listen";
+import { createMessageClasses } from "./http/message-classes";
 import { getLoadedCatalogue } from "./intake/occupations/catalogue-store";
 import { startWorker } from "./jobs/worker";
-import { createLogger } from "./logger";
+import { createBufferedStdout, createLogger } from "./logger";
 import { describeFailure, exitWithError, OperatorError } from "./operator-error";
 import { readServerSettings } from "./settings";
 
@@ -27,7 +28,7 @@ function abortProcess(logger: Logger, reason: string, error?: unknown): never {
 }
 
 async function runServer(): Promise<void> {
-  const logger = createLogger("info");
+  const logger = createLogger("info", createBufferedStdout());
   // Node's own report would print the error's message, which can quote user data.
   process.on("uncaughtException", (error) => abortProcess(logger, "uncaught exception", error));
 
@@ -41,7 +42,8 @@ async function runServer(): Promise<void> {
     );
   }
 
-  const server = createHttpServer(createApp(dependencies), tlsIdentity);
+  const app = createApp(dependencies);
+  const server = createHttpServer(app, tlsIdentity, createMessageClasses(app));
   const stopSignal = waitForStopSignal();
   const listener = await startListening(server, settings.PORT, settings.HOST).catch(
     (error: unknown) => {

@@ -75,3 +75,14 @@ test("another family's student and an id that does not exist get the same 403", 
     });
   }
 });
+
+test("a query sent before the session check finishes still answers 401 for an unknown token", async () => {
+  await insertSnapshot(server, "student");
+
+  const response = await server
+    .createClient()
+    .get(`/students/${server.ids.student}/risk`)
+    .auth("unknown", { type: "bearer" });
+
+  expect(response).toMatchObject({ status: 401, body: { code: "unauthenticated" } });
+});

@@ -60,7 +60,7 @@ export function setUpTestServer({ resetEachTest = true, overrideDependencies = (
       runInScope(
         server.dependencies.restrictedPool,
         { tokenHash: hashToken(getToken(castKey)), now: server.clock.getTime() },
-        operation,
+        async (actor) => operation(await actor),
       ),
     /** Inserts one row as the owner and returns it. */
     insertRow: async (table, values) =>

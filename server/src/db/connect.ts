@@ -3,6 +3,7 @@ import { Pool, type PoolConfig } from "pg";
 import type { Logger } from "pino";
 
 import type { Hasher } from "../hasher";
+import { BatchingSocket } from "./batching-socket";
 import { buildRestrictedUrl } from "./restricted-login";
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -31,9 +32,7 @@ function createPool(config: PoolConfig, logger: Logger): Pool {
     ...config,
   });
   // Without listeners, a dropped connection would be an uncaught exception.
-  // A connection outlives the request that opened it, so that request's id is left out.
-  const logError = (error: Error) =>
-    logger.warn({ err: error, requestId: undefined }, "database connection failed");
+  const logError = (error: Error) => logger.warn({ err: error }, "database connection failed");
   pool.on("error", logError);
   pool.on("connect", (client) => client.on("error", logError));
   return pool;
@@ -48,6 +47,7 @@ export function connectDatabase(databaseUrl: string, hasher: Hasher, logger: Log
       query_timeout: REQUEST_READ_TIMEOUT_MS,
       idle_in_transaction_session_timeout: REQUEST_IDLE_TIMEOUT_MS,
       pipeline: true,
+      stream: () => new BatchingSocket(),
     },
     logger,
   );

@@ -57,29 +57,36 @@ async function beginScope(client: PoolClient, { tokenHash, now }: Credentials): 
   return actor;
 }
 
-/** Runs `operation` in one transaction as the session's user. Never wait on the network in it. */
+/**
+ * Runs `operation` in one transaction as the session's user. Never wait on the network in it.
+ *
+ * `operation` may query before `actor` resolves. Its statements queue behind the session check,
+ * and see no rows if that check fails.
+ */
 export async function runInScope<Result>(
   restrictedPool: Pool,
   credentials: Credentials,
-  operation: (actor: Actor) => Result | Promise<Result>,
+  operation: (actor: Promise<Actor>) => Promise<Result>,
 ): Promise<Result> {
   const client = await restrictedPool.connect();
   const scope: { client: PoolClient | null } = { client };
-  try {
-    const actor = await beginScope(client, credentials);
-    // Drizzle's builders run only when awaited, so the await has to happen inside the storage.
-    const result = await scopeStorage.run(scope, async () => await operation(actor));
+
+  function endScope(statement: "commit" | "rollback") {
     // A query that outlives the operation must fail, not run in the next user's transaction.
     scope.client = null;
-    await client.query("commit");
+    const completion = client.query(statement);
+    // Statements run in order, so the next scope can queue its own behind this one.
     client.release();
-    return result;
-  } catch (error) {
-    scope.client = null;
-    await client.query("rollback").then(
-      () => client.release(),
-      () => client.release(true),
-    );
-    throw error;
+    return completion;
   }
+
+  const actor = beginScope(client, credentials);
+  const [, result] = await Promise.all([actor, scopeStorage.run(scope, operation, actor)]).catch(
+    async (error: unknown) => {
+      await Promise.allSettled([endScope("rollback")]);
+      throw error;
+    },
+  );
+  await endScope("commit");
+  return result;
 }

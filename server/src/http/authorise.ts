@@ -6,32 +6,42 @@ import type { Request, RequestHandler } from "express";
 
 import type { Database } from "../db/connect";
 import { auditEvents } from "../db/schema/audit";
-import { runInScope } from "../db/scope";
+import { type Actor, runInScope } from "../db/scope";
 import { hashToken } from "../hasher";
 import { classifyError } from "./error-handler";
 import { ACCESS_DENIED, HttpError, UNAUTHENTICATED, UNKNOWN_ROUTE } from "./errors";
 import { getBearerToken } from "./request";
-import type { ScopeRunner } from "./route";
+import type { ScopeOpener } from "./route";
 
 function findRequestedId(request: Request): string | undefined {
   const { studentId } = Object(request.body) as { studentId?: unknown };
   return idSchema.safeParse(request.params.id ?? studentId).data;
 }
 
-export function createScopeRunner(
+export function createScopeOpener(
   { restrictedPool, ownerDb }: Database,
   { access, method, path }: Endpoint,
   request: Request,
   now: Date,
-): ScopeRunner {
+): ScopeOpener {
+  let actorId: string | undefined;
+
+  function requireRole(actor: Actor): Actor {
+    actorId = actor.id;
+    if (!access.includes(actor.role)) throw new HttpError(ACCESS_DENIED);
+    return actor;
+  }
+
   return async (operation) => {
     const tokenHash = hashToken(getBearerToken(request));
-    let actorId: string | undefined;
     try {
-      return await runInScope(restrictedPool, { tokenHash, now }, (actor) => {
-        actorId = actor.id;
-        if (!access.includes(actor.role)) throw new HttpError(ACCESS_DENIED);
-        return operation(actor);
+      return await runInScope(restrictedPool, { tokenHash, now }, async (sessionActor) => {
+        const actor = sessionActor.then(requireRole);
+        const result = operation(actor);
+        // A refused session or role takes precedence over the operation's own outcome.
+        await Promise.allSettled([actor, result]);
+        await actor;
+        return result;
       });
     } catch (error) {
       // Written after the rollback, so that the refusal does not undo its own log entry.

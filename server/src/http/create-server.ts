@@ -43,8 +43,9 @@ export async function readTlsIdentity({
 export function createHttpServer(
   handleRequest: http.RequestListener,
   tlsIdentity?: TlsIdentity,
+  messageClasses?: http.ServerOptions,
 ): http.Server {
-  const options = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
+  const options = { ...messageClasses, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
   return tlsIdentity
     ? https.createServer({ ...options, ...tlsIdentity }, handleRequest)
     : http.createServer(options, handleRequest);

@@ -17,6 +17,7 @@ import {
   UNAUTHENTICATED,
 } from "./errors";
 import { getRequestLocale } from "./request";
+import { REQUEST_ID_HEADER } from "./request-log";
 
 const SQLSTATE_INSUFFICIENT_PRIVILEGE = "42501";
 const SQLSTATE_FOREIGN_KEY_VIOLATION = "23503";
@@ -41,8 +42,12 @@ export function classifyError(error: unknown): ErrorDefinition {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const { status, code, reason } = classifyError(error);
-    if (status >= 500 && !(error instanceof HttpError))
-      logger.error({ err: error, code }, "request failed");
+    if (status >= 500 && !(error instanceof HttpError)) {
+      logger.error(
+        { err: error, code, requestId: response.get(REQUEST_ID_HEADER) },
+        "request failed",
+      );
+    }
 
     const retryAfterSeconds = error instanceof HttpError ? error.retryAfterSeconds : undefined;
     if (retryAfterSeconds !== undefined) response.set("Retry-After", String(retryAfterSeconds));

@@ -3,14 +3,14 @@ import { randomUUID } from "node:crypto";
 import type { RequestHandler } from "express";
 import type { Logger } from "pino";
 
-import { requestIdStorage } from "../logger";
+export const REQUEST_ID_HEADER = "X-Request-Id";
 
 /** Logs the route's pattern and never the URL, headers or body, which can hold personal data. */
 export function logRequests(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const requestId = randomUUID();
     const startTime = performance.now();
-    response.setHeader("X-Request-Id", requestId);
+    response.setHeader(REQUEST_ID_HEADER, requestId);
     response.on("finish", () => {
       logger.info({
         requestId,
@@ -20,6 +20,6 @@ export function logRequests(logger: Logger): RequestHandler {
         durationMs: Math.round(performance.now() - startTime),
       });
     });
-    requestIdStorage.run(requestId, next);
+    next();
   };
 }

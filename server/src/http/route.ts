@@ -15,7 +15,12 @@ export type Unserialised<Value> = Value extends string
     ? { [Key in keyof Value]: Unserialised<Value[Key]> }
     : Value;
 
-/** Opens a scope for the request's session, after checking the session and the role. */
+/** Opens a scope for the request's session. It fails unless the session and the role are valid. */
+export type ScopeOpener = <Result>(
+  operation: (actor: Promise<Actor>) => Promise<Result>,
+) => Promise<Result>;
+
+/** Opens a scope and runs `operation` once the session and the role have been checked. */
 export type ScopeRunner = <Result>(
   operation: (actor: Actor) => Result | Promise<Result>,
 ) => Promise<Result>;
@@ -23,7 +28,7 @@ export type ScopeRunner = <Result>(
 export interface RouteContext {
   request: Request;
   now: Date;
-  runInScope: ScopeRunner;
+  openScope: ScopeOpener;
 }
 
 export interface Route {
@@ -37,6 +42,10 @@ type Handler<E extends Endpoint, Extra = unknown> = (
 
 type SessionEndpoint = Endpoint & { access: readonly Role[] };
 
+function createScopeRunner(openScope: ScopeOpener): ScopeRunner {
+  return (operation) => openScope(async (actor) => operation(await actor));
+}
+
 /** The usual route: the whole handler is one transaction as the signed-in user. */
 export function defineRoute<E extends SessionEndpoint>(
   endpoint: E,
@@ -44,8 +53,22 @@ export function defineRoute<E extends SessionEndpoint>(
 ): Route {
   return {
     endpoint,
-    handleRequest: ({ request, now, runInScope }) =>
-      runInScope((actor) => handler({ ...parseRequest(endpoint, request), now, actor })),
+    handleRequest: ({ request, now, openScope }) =>
+      createScopeRunner(openScope)((actor) =>
+        handler({ ...parseRequest(endpoint, request), now, actor }),
+      ),
+  };
+}
+
+/** For a read that does not need the actor: its queries share the session check's round trip. */
+export function defineReadRoute<E extends SessionEndpoint & { method: "get" }>(
+  endpoint: E,
+  handler: Handler<E>,
+): Route {
+  return {
+    endpoint,
+    handleRequest: ({ request, now, openScope }) =>
+      openScope(async () => handler({ ...parseRequest(endpoint, request), now })),
   };
 }
 
@@ -56,7 +79,8 @@ export function defineUnscopedRoute<E extends SessionEndpoint>(
 ): Route {
   return {
     endpoint,
-    handleRequest: async ({ request, now, runInScope }) => {
+    handleRequest: async ({ request, now, openScope }) => {
+      const runInScope = createScopeRunner(openScope);
       const actor = await runInScope((scopeActor) => scopeActor);
       return handler({ ...parseRequest(endpoint, request), now, actor, runInScope });
     },

@@ -1,8 +1,8 @@
 import { type Endpoint, getSuccessStatus } from "@waymark/contract/endpoint";
-import { json, type RequestHandler, Router } from "express";
+import { type Express, json, type RequestHandler } from "express";
 
 import type { Dependencies } from "../dependencies";
-import { createScopeRunner, requirePlatformKey } from "./authorise";
+import { createScopeOpener, requirePlatformKey } from "./authorise";
 import type { Route } from "./route";
 
 /** Fits the longest document even when every character is sent as a JSON escape. */
@@ -16,16 +16,18 @@ function listMiddleware(endpoint: Endpoint, platformApiKey: string | undefined):
   return middleware;
 }
 
-export function createRouter(routes: Route[], dependencies: Dependencies): Router {
-  const router = Router();
+export function mountRoutes(app: Express, routes: Route[], dependencies: Dependencies): void {
   for (const { endpoint, handleRequest } of routes) {
     const middleware = listMiddleware(endpoint, dependencies.settings.PLATFORM_API_KEY);
-    router[endpoint.method](endpoint.path, ...middleware, async (request, response) => {
+    app[endpoint.method](endpoint.path, ...middleware, async (request, response) => {
       const now = dependencies.clock.getTime();
-      const runInScope = createScopeRunner(dependencies, endpoint, request, now);
-      const body = await handleRequest({ request, now, runInScope });
-      response.status(getSuccessStatus(endpoint)).json(body);
+      const openScope = createScopeOpener(dependencies, endpoint, request, now);
+      const body = await handleRequest({ request, now, openScope });
+      // `response.json` would parse its own Content-Type header and copy the body once more.
+      response.statusCode = getSuccessStatus(endpoint);
+      if (!endpoint.response) return void response.end();
+      response.setHeader("Content-Type", "application/json; charset=utf-8");
+      response.end(JSON.stringify(body));
     });
   }
-  return router;
 }

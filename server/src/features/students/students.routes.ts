@@ -1,7 +1,7 @@
 import { studentEndpoints } from "@waymark/contract/students";
 
 import { buildSinglePage } from "../../http/pagination";
-import { defineRoute } from "../../http/route";
+import { defineReadRoute, defineRoute } from "../../http/route";
 import { listLatestReports } from "../reports/reports.queries";
 import { listResults } from "./results.queries";
 import { listRiskHistory } from "./risk.queries";
@@ -12,7 +12,7 @@ export const studentRoutes = [
     buildSinglePage(await listStudents(actor)),
   ),
 
-  defineRoute(studentEndpoints.listRisk, async ({ params }) => {
+  defineReadRoute(studentEndpoints.listRisk, async ({ params }) => {
     const snapshots = await listRiskHistory(params.id);
     // A visible snapshot proves access. No rows means either no history or no access.
     if (snapshots.length === 0) await requireStudent(params.id);
