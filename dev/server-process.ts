@@ -7,13 +7,18 @@ import { REPOSITORY_ROOT } from "./expo-cli";
 import { LOOPBACK } from "./stand-ins/stand-in";
 import { waitUntil } from "./wait-until";
 
+const SOURCE_ENTRIES = { server: "server/src/main.ts", admin: "server/src/admin/main.ts" };
+/** Written by `npm run build:server`. */
+export const BUILT_ENTRIES = { server: "dist/server/main.js", admin: "dist/server/admin.js" };
+
 type Environment = Record<string, string>;
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** The child sees only `environment`, so no real setting of the caller's shell can reach it. */
 function spawnEntry(entryPath: string, args: string[], environment: Environment) {
-  const child = spawn(process.execPath, ["--require", "tsx/cjs", entryPath, ...args], {
+  const loaderArgs = entryPath.endsWith(".ts") ? ["--require", "tsx/cjs"] : [];
+  const child = spawn(process.execPath, [...loaderArgs, entryPath, ...args], {
     cwd: REPOSITORY_ROOT,
     env: environment,
   });
@@ -22,14 +27,18 @@ function spawnEntry(entryPath: string, args: string[], environment: Environment)
 }
 
 /** Runs the production admin entry to its end. */
-export async function runAdminCommand(environment: Environment, args: string[]) {
-  const { child, exitCode, stderr } = spawnEntry("server/src/admin/main.ts", args, environment);
+export async function runAdminCommand(
+  environment: Environment,
+  args: string[],
+  entries = SOURCE_ENTRIES,
+) {
+  const { child, exitCode, stderr } = spawnEntry(entries.admin, args, environment);
   return { stdout: await text(child.stdout), stderr: await stderr, exitCode: await exitCode };
 }
 
 /** Starts the production server entry on loopback. Rejects with its message if it exits instead. */
-export async function startServerProcess(environment: Environment) {
-  const { child, exitCode, stderr } = spawnEntry("server/src/main.ts", [], {
+export async function startServerProcess(environment: Environment, entries = SOURCE_ENTRIES) {
+  const { child, exitCode, stderr } = spawnEntry(entries.server, [], {
     PORT: "0",
     ...environment,
   });
