@@ -22,6 +22,7 @@ import { DEV_CLIENT_DIRECTORY, spawnExpo } from "./expo-cli";
 import { LOOPBACK } from "./stand-ins/stand-in";
 
 const DATABASE_NAME = "waymark_dev";
+const PARENT_CHECK_INTERVAL_MS = 500;
 
 const { values: flags } = parseArgs({
   options: {
@@ -55,6 +56,15 @@ ${logins.join("\n")}
 `);
 }
 
+function registerStopHandler(handleStop: () => void): void {
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, handleStop);
+  // A signal sent to npm alone ends its shell and never reaches this process.
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentPid) handleStop();
+  }, PARENT_CHECK_INTERVAL_MS).unref();
+}
+
 async function runDevelopment(): Promise<void> {
   if (flags.reset) await dropDatabase(DATABASE_NAME);
   const backend = await startBackend(DATABASE_NAME, createLogger("warn"));
@@ -84,7 +94,7 @@ async function runDevelopment(): Promise<void> {
       EXPO_PUBLIC_API_URL: apiUrl,
     },
   );
-  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => metro.kill());
+  registerStopHandler(() => metro.kill());
   printInstructions(host, apiUrl);
 
   await once(metro, "exit");
