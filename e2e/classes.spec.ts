@@ -28,7 +28,6 @@ for (const [castKey, expectedCount] of [
     app,
   }) => {
     await app.signIn(castKey);
-    await app.openTab("Classes");
     await app.pressButton("Find a student");
     await app.checkScreen("find-student");
 

@@ -15,7 +15,7 @@ async function startNewPlan(app) {
 async function openDemoPlan(app) {
   await app.signIn("teacher");
   await app.openTab("Plans");
-  await app.pressButton(/^Defne Aydın, 10-B · Your plan/);
+  await app.pressButton(/^Defne Aydın · 10-B, Your plan/);
 }
 
 async function fetchPlan(app, goalsPrefix) {
@@ -82,7 +82,7 @@ test("a new plan holds only accepted interventions, each with its source", async
   await app.pressDialogButton("Done");
   await app.pressButton("Save plan");
 
-  await expect(app.getButton(/^Umut Kara, 10-B · Your plan/)).toBeVisible();
+  await expect(app.getButton(/^Umut Kara · 10-B, Your plan/)).toBeVisible();
   await app.checkScreen("plans");
   expect((await fetchPlan(app, GOALS)).interventions).toEqual([
     { text: "Two-minute morning check-in", source: "ai", edited: true },
@@ -118,7 +118,7 @@ test("a failing, refusing, nonsensical or slow AI leaves the editor usable", asy
 
 test("an edit to the interventions survives a conflicting save", async ({ app }) => {
   await openDemoPlan(app);
-  await app.pressButton("Edit plan");
+  await app.pressButton("Edit");
   await app.pressButton(/^Edit: Write one if-then plan/);
   await app.checkScreen("plan-editor-intervention");
   await app.pressButton("Remove");
@@ -178,5 +178,5 @@ test("a colleague finds a plan through the class and can only read it", async ({
   await app.pressButton(/^Attend nine.*By Daniel Reyes/);
 
   await expect(app.getText("AI suggestion, edited by the author")).toBeVisible();
-  await expect(app.getButton(/^(Edit|Review|Delete) plan$/)).toHaveCount(0);
+  await expect(app.getButton(/^(Edit|Review plan|Delete plan)$/)).toHaveCount(0);
 });

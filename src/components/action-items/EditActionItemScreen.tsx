@@ -10,7 +10,7 @@ import { useDeleteActionItem, useUpdateActionItem } from "../../hooks/action-ite
 import { useCase } from "../../hooks/cases.hooks";
 import { useBaseVersion, useSchemaForm } from "../../hooks/useSchemaForm";
 import { goBack } from "../../utils/navigation";
-import { buildDeleteAction } from "../cases/delete-action";
+import { buildDeleteAction } from "../form/delete-action";
 import { FormScreen } from "../form/FormScreen";
 import { Notice } from "../ui/Notice";
 import { ReadScreen } from "../ui/ReadScreen";

@@ -29,7 +29,7 @@ export function AttentionMenu({ item, onChooseDate, onClose }: Props) {
       onPress: () => router.push(`/students/${studentId}`),
     },
     {
-      icon: "calendar",
+      icon: "chatbubbles",
       label: t("meetings.log"),
       onPress: () =>
         router.push({ pathname: "/meetings/new", params: caseId ? { ...params, caseId } : params }),

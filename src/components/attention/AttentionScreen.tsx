@@ -13,11 +13,15 @@ import { AttentionRow } from "./AttentionRow";
 
 const VIEWS = ["active", "setAside"] as const;
 
-/** The filter that the route opens with: `gradeLevel` or `classId`, labelled by `name`. */
+/** The filter that the route opens with: `gradeLevel`, or `classId` labelled by `name`. */
 function useRouteFilter(): FilterChoice | null {
+  const { t } = useTranslation();
   const params = useLocalSearchParams<{ name?: string }>();
-  const filter = attentionFilterSchema.safeParse(params).data;
-  return filter && params.name ? { label: params.name, filter } : null;
+  const { gradeLevel, classId } = attentionFilterSchema.safeParse(params).data ?? {};
+  if (classId) return { label: params.name ?? t("classes.class"), filter: { classId } };
+  if (gradeLevel)
+    return { label: t("profile.grade", { level: gradeLevel }), filter: { gradeLevel } };
+  return null;
 }
 
 export function AttentionScreen() {

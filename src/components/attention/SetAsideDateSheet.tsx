@@ -12,7 +12,7 @@ export function SetAsideDateSheet({ item, onClose }: { item: AttentionItem; onCl
   const { setAsideUntil } = useSetAside(item);
   return (
     <DateSheet
-      title={t("attention.returnDate")}
+      title={t("attention.returnDate", { name: item.displayName })}
       value={undefined}
       minDate={addDaysToDate(today, 1)}
       onPick={(date) => void setAsideUntil(date)}

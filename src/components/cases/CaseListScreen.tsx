@@ -1,10 +1,11 @@
 import { CASE_STATUSES, type CaseSummary } from "@waymark/contract/cases";
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCases } from "../../hooks/cases.hooks";
 import { useMe } from "../../hooks/me.hooks";
+import { useListFilters } from "../../hooks/useListFilters";
 import { useSearch } from "../../hooks/useSearch";
 import { Button } from "../ui/Button";
 import { ChipGroup } from "../ui/ChipGroup";
@@ -17,7 +18,13 @@ const STATUS_FILTERS = ["active", ...CASE_STATUSES] as const;
 type StatusFilter = (typeof STATUS_FILTERS)[number];
 
 const OWNER_FILTERS = ["mine", "all"] as const;
-type OwnerFilter = (typeof OWNER_FILTERS)[number];
+
+interface Filters {
+  status: StatusFilter;
+  owner: (typeof OWNER_FILTERS)[number];
+  searchText: string;
+}
+const DEFAULT_FILTERS: Filters = { status: "active", owner: "mine", searchText: "" };
 
 const SEARCH_KEYS: (keyof CaseSummary)[] = ["studentName", "className"];
 
@@ -25,19 +32,19 @@ function matchesStatus({ status }: CaseSummary, filter: StatusFilter): boolean {
   return filter === "active" ? status !== "closed" : status === filter;
 }
 
+const openNewCase = () => router.push("/cases/new");
+
 export function CaseListScreen() {
   const { t } = useTranslation();
   const userId = useMe().id;
   const read = useCases();
-  const [searchText, setSearchText] = useState("");
-  const [statusFilter, setStatusFilter] = useState<StatusFilter>("active");
-  const [ownerFilter, setOwnerFilter] = useState<OwnerFilter>("mine");
+  const [{ status, owner, searchText }, changeFilters] = useListFilters(DEFAULT_FILTERS);
   const filteredCases = useMemo(
     () =>
       read.data?.items
-        .filter((studentCase) => matchesStatus(studentCase, statusFilter))
-        .filter((studentCase) => ownerFilter === "all" || studentCase.ownerId === userId),
-    [read.data, statusFilter, ownerFilter, userId],
+        .filter((studentCase) => matchesStatus(studentCase, status))
+        .filter((studentCase) => owner === "all" || studentCase.ownerId === userId),
+    [read.data, status, owner, userId],
   );
   const shownCases = useSearch(filteredCases, SEARCH_KEYS, searchText);
 
@@ -49,31 +56,29 @@ export function CaseListScreen() {
       subheader={
         <SegmentTabs
           options={OWNER_FILTERS.map((value) => ({ value, label: t(`cases.owners.${value}`) }))}
-          value={ownerFilter}
-          onChange={setOwnerFilter}
+          value={owner}
+          onChange={(value) => changeFilters({ owner: value })}
         />
       }
-      footer={
-        <Button
-          icon="add"
-          label={t("cases.opening.title")}
-          onPress={() => router.push("/cases/new")}
-        />
-      }
+      action={{ icon: "add", label: t("cases.opening.title"), onPress: openNewCase }}
       read={read}
       items={shownCases}
       searchText={searchText}
       listHeader={
         <>
-          <SearchBox label={t("cases.search")} value={searchText} onChangeText={setSearchText} />
+          <SearchBox
+            label={t("cases.search")}
+            value={searchText}
+            onChangeText={(text) => changeFilters({ searchText: text })}
+          />
           <ChipGroup
             label={t("cases.statusFilter")}
             options={STATUS_FILTERS.map((value) => ({
               value,
               label: t(`cases.statuses.${value}`),
             }))}
-            value={statusFilter}
-            onChange={setStatusFilter}
+            value={status}
+            onChange={(value) => changeFilters({ status: value })}
           />
         </>
       }
@@ -83,6 +88,9 @@ export function CaseListScreen() {
         icon: "folder-open-outline",
         title: t("cases.emptyTitle"),
         text: t(read.data?.items.length ? "cases.filteredText" : "cases.emptyText"),
+        children: status === "active" && (
+          <Button icon="add" label={t("cases.opening.title")} onPress={openNewCase} />
+        ),
       }}
     />
   );

@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../hooks/me.hooks";
+import { openCaseMeetingForm } from "../meetings/meeting-links";
 import { MenuSheet } from "../ui/MenuSheet";
-import { openCaseMeetingForm } from "./case-links";
 import type { CaseLifecycle } from "./useCaseLifecycle";
 
 interface Props {
@@ -24,7 +24,7 @@ export function CaseMenu({ studentCase, lifecycle, onClose }: Props) {
       items={[
         {
           icon: "person",
-          label: t("cases.studentProfile"),
+          label: t("attention.seeProfile"),
           onPress: () => router.push(`/students/${studentId}`),
         },
         status !== "closed" && {

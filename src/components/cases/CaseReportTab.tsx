@@ -12,12 +12,11 @@ import { SectionHeader } from "../ui/SectionHeader";
 export function CaseReportTab({ studentCase }: { studentCase: Case }) {
   const { t } = useTranslation();
   const userId = useMe().id;
-  const { id, studentName, status, reports } = studentCase;
+  const { id, status, reports } = studentCase;
   const hasOwnDraft = reports.some(
     (report) => report.status === "draft" && report.authorId === userId,
   );
-  const openReportForm = () =>
-    router.push({ pathname: "/cases/[id]/reports/new", params: { id, name: studentName } });
+  const openReportForm = () => router.push(`/cases/${id}/reports/new`);
   return (
     <>
       <SectionHeader title={t("reports.title")} />

@@ -1,21 +1,17 @@
+import type { Student } from "@waymark/contract/students";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useCases, useOpenCase } from "../../hooks/cases.hooks";
-import { StudentPicker } from "../students/StudentPicker";
+import { StudentResolver } from "../students/StudentResolver";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Footnote } from "../ui/Footnote";
 import { ReadScreen } from "../ui/ReadScreen";
 
-interface PromptProps {
-  studentId: string;
-  name?: string;
-  requestId?: string;
-}
-
-function OpenCasePrompt({ studentId, name, requestId }: PromptProps) {
+function OpenCasePrompt({ student: { id: studentId, displayName: name } }: { student: Student }) {
   const { t } = useTranslation();
+  const { requestId } = useLocalSearchParams<{ requestId?: string }>();
   const read = useCases();
   const write = useOpenCase();
   const activeCase = read.data?.items.find(
@@ -47,7 +43,7 @@ function OpenCasePrompt({ studentId, name, requestId }: PromptProps) {
         <EmptyState
           icon="folder-open-outline"
           tone="primary"
-          title={t(`cases.${mode}.question`, { name: name ?? t("common.roles.student") })}
+          title={t(`cases.${mode}.question`, { name })}
           text={t(`cases.${mode}.text`)}
         >
           <Footnote text={t("cases.visibility")} />
@@ -59,12 +55,9 @@ function OpenCasePrompt({ studentId, name, requestId }: PromptProps) {
 
 export function NewCaseScreen() {
   const { t } = useTranslation();
-  const { studentId, ...params } = useLocalSearchParams<Partial<PromptProps>>();
-  if (studentId) return <OpenCasePrompt {...params} studentId={studentId} />;
   return (
-    <StudentPicker
-      title={t("cases.opening.title")}
-      onPick={(student) => router.setParams({ studentId: student.id, name: student.displayName })}
-    />
+    <StudentResolver title={t("cases.opening.title")}>
+      {(student) => <OpenCasePrompt student={student} />}
+    </StudentResolver>
   );
 }

@@ -25,7 +25,7 @@ function EditMeetingForm({ meeting }: { meeting: Meeting }) {
       successMessage={t("meetings.saved")}
       draftKey={`meeting:${meeting.id}`}
     >
-      <MeetingFormFields control={form.control} />
+      <MeetingFormFields control={form.control} mode="edit" />
     </FormScreen>
   );
 }

@@ -16,25 +16,38 @@ const DURATION_MINUTES = [5, 10, 15, 20, 30, 40, 60, 90];
 
 interface Props {
   control: Control<MeetingFormValues, unknown, MeetingFields>;
-  shouldFocusNotes?: boolean;
+  /** `log` focuses the notes. `plan`, which answers a request, starts with the date instead. */
+  mode: "log" | "plan" | "edit";
 }
 
-export function MeetingFormFields({ control, shouldFocusNotes }: Props) {
+export function MeetingFormFields({ control, mode }: Props) {
   const { t } = useTranslation();
-  return (
+  const notesField = (
     <>
       <TextField
         control={control}
         name="notes"
         label={t("meetings.notes")}
         multiline
-        autoFocus={shouldFocusNotes}
+        autoFocus={mode === "log"}
       />
       <Footnote text={t("cases.visibility")} />
+    </>
+  );
+
+  return (
+    <>
+      {mode !== "plan" && notesField}
       <WrapRow minChildWidth={170}>
         <DateField control={control} name="date" label={t("meetings.date")} />
         <TimeField control={control} name="time" label={t("meetings.time")} />
       </WrapRow>
+      {mode === "plan" && (
+        <>
+          <Footnote icon="information-circle-outline" text={t("meetings.planHint")} />
+          {notesField}
+        </>
+      )}
       <TextField
         control={control}
         name="topic"

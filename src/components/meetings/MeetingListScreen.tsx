@@ -1,18 +1,19 @@
+import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useMeetings } from "../../hooks/meetings.hooks";
-import { useStudentSubject } from "../../hooks/useStudentSubject";
 import { Footnote } from "../ui/Footnote";
 import { ListScreen } from "../ui/ListScreen";
 import { MeetingHistoryRow } from "./MeetingHistoryRow";
 
 export function MeetingListScreen() {
   const { t } = useTranslation();
-  const { studentId, header } = useStudentSubject(t("meetings.title"));
-  const read = useMeetings(studentId);
+  const { id, name } = useLocalSearchParams<{ id: string; name?: string }>();
+  const read = useMeetings(id);
   return (
     <ListScreen
-      {...header}
+      title={t("meetings.title")}
+      subtitle={read.data?.items[0]?.studentName ?? name}
       read={read}
       items={read.data?.items}
       getKey={(meeting) => meeting.id}

@@ -1,69 +1,13 @@
-import type { Meeting } from "@waymark/contract/meetings";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useDeleteMeeting, useMeeting } from "../../hooks/meetings.hooks";
 import { useRouteId } from "../../hooks/useRouteId";
-import { colors } from "../../theme";
-import { formatDate, joinDetails } from "../../utils/format";
-import { formatStaffName } from "../../utils/names";
-import { buildDeleteAction } from "../cases/delete-action";
-import { AppText } from "../ui/AppText";
+import { joinDetails } from "../../utils/format";
+import { buildDeleteAction } from "../form/delete-action";
 import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { Footnote } from "../ui/Footnote";
-import { IconTile } from "../ui/IconTile";
 import { ReadScreen } from "../ui/ReadScreen";
-import { Row } from "../ui/Row";
-import { RowGroup } from "../ui/RowGroup";
-import { SectionHeader } from "../ui/SectionHeader";
-import { formatAttendees, formatDuration, formatMeetingTopic } from "./meeting-text";
-
-function MeetingDetails({ meeting }: { meeting: Meeting }) {
-  const { t } = useTranslation();
-  const { caseId, studentId } = meeting;
-  return (
-    <>
-      <Card>
-        <AppText variant="title" color={colors.primary}>
-          {formatMeetingTopic(meeting)}
-        </AppText>
-        <Footnote
-          icon="time-outline"
-          text={joinDetails(
-            formatDate(meeting.at, "dateTime"),
-            formatDuration(meeting.durationMinutes),
-          )}
-        />
-        <Footnote
-          icon="people-outline"
-          text={joinDetails(formatStaffName(meeting.authorName), formatAttendees(meeting))}
-        />
-      </Card>
-      <SectionHeader title={t("meetings.notes")} />
-      <Card>
-        <AppText selectable variant={meeting.notes ? "body" : "caption"}>
-          {meeting.notes || t("meetings.noNotes")}
-        </AppText>
-      </Card>
-      <Footnote text={t("cases.visibility")} />
-      <RowGroup>
-        <Row
-          title={t("cases.studentProfile")}
-          leading={<IconTile icon="person" />}
-          onPress={() => router.push(`/students/${studentId}`)}
-        />
-        {caseId && (
-          <Row
-            title={t("cases.case")}
-            leading={<IconTile icon="folder-open" />}
-            onPress={() => router.push(`/cases/${caseId}`)}
-          />
-        )}
-      </RowGroup>
-    </>
-  );
-}
+import { MeetingDetails } from "./MeetingDetails";
 
 export function MeetingScreen() {
   const { t } = useTranslation();

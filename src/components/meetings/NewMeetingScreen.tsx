@@ -1,20 +1,15 @@
-import { router, useLocalSearchParams } from "expo-router";
+import type { Student } from "@waymark/contract/students";
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCreateMeeting } from "../../hooks/meetings.hooks";
 import { useNewRecordId, useSchemaForm } from "../../hooks/useSchemaForm";
+import { joinDetails } from "../../utils/format";
 import { FormScreen } from "../form/FormScreen";
-import { StudentPicker } from "../students/StudentPicker";
+import { StudentResolver } from "../students/StudentResolver";
 import { meetingFormSchema, toFormValues } from "./meeting-form";
 import { MeetingFormFields } from "./MeetingFormFields";
-
-interface FormProps {
-  studentId: string;
-  name?: string;
-  caseId?: string;
-  requestId?: string;
-}
 
 const buildInitialValues = () =>
   toFormValues({
@@ -25,15 +20,20 @@ const buildInitialValues = () =>
     attendees: ["student"],
   });
 
-function NewMeetingForm({ studentId, name, caseId, requestId }: FormProps) {
+function NewMeetingForm({
+  student: { id: studentId, displayName, className },
+}: {
+  student: Student;
+}) {
   const { t } = useTranslation();
+  const { caseId, requestId } = useLocalSearchParams<{ caseId?: string; requestId?: string }>();
   const id = useNewRecordId();
   const [initialValues] = useState(buildInitialValues);
   const form = useSchemaForm(meetingFormSchema, initialValues);
   return (
     <FormScreen
       title={t(requestId ? "meetings.plan" : "meetings.log")}
-      subtitle={name}
+      subtitle={joinDetails(displayName, className)}
       form={form}
       write={useCreateMeeting()}
       buildRequest={(fields) => ({ body: { ...fields, id, studentId, caseId, requestId } })}
@@ -41,19 +41,16 @@ function NewMeetingForm({ studentId, name, caseId, requestId }: FormProps) {
       successMessage={t("meetings.saved")}
       draftKey={`new-meeting:${studentId}`}
     >
-      <MeetingFormFields control={form.control} shouldFocusNotes={!requestId} />
+      <MeetingFormFields control={form.control} mode={requestId ? "plan" : "log"} />
     </FormScreen>
   );
 }
 
 export function NewMeetingScreen() {
   const { t } = useTranslation();
-  const { studentId, ...params } = useLocalSearchParams<Partial<FormProps>>();
-  if (studentId) return <NewMeetingForm {...params} studentId={studentId} />;
   return (
-    <StudentPicker
-      title={t("meetings.log")}
-      onPick={(student) => router.setParams({ studentId: student.id, name: student.displayName })}
-    />
+    <StudentResolver title={t("meetings.log")}>
+      {(student) => <NewMeetingForm student={student} />}
+    </StudentResolver>
   );
 }

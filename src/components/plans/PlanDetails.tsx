@@ -48,7 +48,7 @@ export function PlanDetails({ plan }: { plan: Plan }) {
       <SectionHeader
         title={t("plans.progress.title")}
         action={{
-          label: t("plans.openProfile"),
+          label: t("attention.seeProfile"),
           onPress: () => router.push(`/students/${plan.studentId}`),
         }}
       />

@@ -5,14 +5,14 @@ import { StyleSheet } from "react-native";
 
 import { useMe } from "../../hooks/me.hooks";
 import { useSavePlan } from "../../hooks/plans.hooks";
-import { useBaseVersion, useNewRecordId } from "../../hooks/useSchemaForm";
+import { useBaseVersion, useNewRecordId, useSchemaForm } from "../../hooks/useSchemaForm";
+import { addDaysToDate } from "../../utils/dates";
 import { DateField } from "../form/DateField";
 import { FormScreen } from "../form/FormScreen";
 import { TextField } from "../form/TextField";
 import { Footnote } from "../ui/Footnote";
 import { InterventionsField } from "./InterventionsField";
-import { isReworded } from "./plan-form";
-import { usePlanForm } from "./usePlanForm";
+import { DEFAULT_REVIEW_INTERVAL_DAYS, isReworded, planFormSchema } from "./plan-form";
 
 interface Props {
   studentId: string;
@@ -24,7 +24,12 @@ interface Props {
 export function PlanEditor({ studentId, subtitle, plan }: Props) {
   const { t } = useTranslation();
   const { today } = useMe().school;
-  const form = usePlanForm(plan, today);
+  const form = useSchemaForm(planFormSchema, {
+    goals: plan?.goals ?? "",
+    interventions: plan?.interventions ?? [],
+    reviewDate: plan?.reviewDate ?? addDaysToDate(today, DEFAULT_REVIEW_INTERVAL_DAYS),
+    pendingSuggestions: [],
+  });
   const { control } = form;
   const savePlan = useSavePlan();
   const newPlanId = useNewRecordId();

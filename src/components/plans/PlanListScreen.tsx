@@ -1,10 +1,10 @@
 import type { PlanSummary } from "@waymark/contract/plans";
 import { router } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../hooks/me.hooks";
 import { usePlans } from "../../hooks/plans.hooks";
+import { useListFilters } from "../../hooks/useListFilters";
 import { useSearch } from "../../hooks/useSearch";
 import { joinDetails } from "../../utils/format";
 import { Button } from "../ui/Button";
@@ -13,8 +13,13 @@ import { ListScreen } from "../ui/ListScreen";
 import { SearchBox } from "../ui/SearchBox";
 import { PlanRow } from "./PlanRow";
 
-const FILTERS = ["mine", "active", "ended"] as const;
-type Filter = (typeof FILTERS)[number];
+const VIEWS = ["mine", "active", "ended"] as const;
+
+interface Filters {
+  view: (typeof VIEWS)[number];
+  searchText: string;
+}
+const DEFAULT_FILTERS: Filters = { view: "mine", searchText: "" };
 
 const SEARCH_KEYS: (keyof PlanSummary)[] = ["studentName", "className", "authorName", "goals"];
 
@@ -23,9 +28,8 @@ const openNewPlan = () => router.push("/plans/new");
 export function PlanListScreen() {
   const { t } = useTranslation();
   const me = useMe();
-  const [filter, setFilter] = useState<Filter>("mine");
-  const [searchText, setSearchText] = useState("");
-  const read = usePlans(filter === "ended" ? "ended" : "active");
+  const [{ view, searchText }, changeFilters] = useListFilters(DEFAULT_FILTERS);
+  const read = usePlans(view === "ended" ? "ended" : "active");
   const matches = useSearch(read.data?.items, SEARCH_KEYS, searchText);
   return (
     <ListScreen
@@ -34,16 +38,20 @@ export function PlanListScreen() {
       subtitle={joinDetails(me.displayName, me.school.name)}
       action={{ icon: "add", label: t("plans.newPlan"), onPress: openNewPlan }}
       read={read}
-      items={filter === "mine" ? matches.filter((plan) => plan.authorId === me.id) : matches}
+      items={view === "mine" ? matches.filter((plan) => plan.authorId === me.id) : matches}
       searchText={searchText}
       listHeader={
         <>
-          <SearchBox label={t("plans.search")} value={searchText} onChangeText={setSearchText} />
+          <SearchBox
+            label={t("plans.search")}
+            value={searchText}
+            onChangeText={(text) => changeFilters({ searchText: text })}
+          />
           <ChipGroup
             label={t("plans.show")}
-            options={FILTERS.map((value) => ({ value, label: t(`plans.filters.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
+            options={VIEWS.map((value) => ({ value, label: t(`plans.filters.${value}`) }))}
+            value={view}
+            onChange={(value) => changeFilters({ view: value })}
           />
         </>
       }
@@ -51,9 +59,9 @@ export function PlanListScreen() {
       renderRow={(plan) => <PlanRow plan={plan} />}
       emptyState={{
         icon: "clipboard-outline",
-        title: t(`plans.emptyTitles.${filter}`),
+        title: t(`plans.emptyTitles.${view}`),
         text: t("plans.emptyText"),
-        children: filter !== "ended" && (
+        children: view !== "ended" && (
           <Button icon="add" label={t("plans.newPlan")} onPress={openNewPlan} />
         ),
       }}

@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { useMe } from "../../hooks/me.hooks";
 import { useDeletePlan, usePlan } from "../../hooks/plans.hooks";
 import { useRouteId } from "../../hooks/useRouteId";
-import { goBack } from "../../utils/navigation";
+import { buildDeleteAction } from "../form/delete-action";
 import { Button } from "../ui/Button";
 import { ReadScreen } from "../ui/ReadScreen";
+import { WrapRow } from "../ui/WrapRow";
 import { describePlanStudent } from "./plan-text";
 import { PlanDetails } from "./PlanDetails";
 
@@ -14,61 +15,36 @@ export function PlanScreen() {
   const { t } = useTranslation();
   const id = useRouteId();
   const read = usePlan(id);
-  const isAuthor = useMe().id === read.data?.authorId;
-  const deletePlan = useDeletePlan();
-
-  const confirmDelete = () =>
-    deletePlan.sendRequest(
-      { params: { id } },
-      {
-        confirmation: {
-          title: t("plans.deleteTitle"),
-          message: t("plans.deleteText"),
-          confirmLabel: t("common.delete"),
-          isDestructive: true,
-        },
-        successMessage: t("plans.deleted"),
-        onSuccess: goBack,
-      },
-    );
+  const plan = read.data;
+  const isAuthor = useMe().id === plan?.authorId;
+  const deletion = useDeletePlan();
 
   return (
     <ReadScreen
       title={t("plans.plan")}
-      subtitle={read.data && describePlanStudent(read.data)}
-      action={
-        isAuthor && {
-          icon: "create-outline",
-          label: t("plans.editPlan"),
-          onPress: () => router.push(`/plans/${id}/edit`),
-        }
-      }
+      subtitle={plan && describePlanStudent(plan)}
+      action={isAuthor && buildDeleteAction("plans", deletion, id)}
       footer={
         isAuthor && (
-          <Button
-            variant={read.data?.isDue ? "primary" : "secondary"}
-            label={t(read.data?.status === "ended" ? "plans.review.restart" : "plans.review.start")}
-            onPress={() => router.push(`/plans/${id}/review`)}
-          />
+          <WrapRow>
+            {isAuthor && (
+              <Button
+                variant="secondary"
+                icon="create-outline"
+                label={t("common.edit")}
+                onPress={() => router.push(`/plans/${id}/edit`)}
+              />
+            )}
+            <Button
+              label={t(plan.status === "ended" ? "plans.review.restart" : "plans.review.start")}
+              onPress={() => router.push(`/plans/${id}/review`)}
+            />
+          </WrapRow>
         )
       }
       read={read}
     >
-      {(plan) => (
-        <>
-          <PlanDetails plan={plan} />
-          {isAuthor && (
-            <Button
-              isCompact
-              variant="secondaryDanger"
-              icon="trash-outline"
-              label={t("plans.deletePlan")}
-              write={deletePlan}
-              onPress={confirmDelete}
-            />
-          )}
-        </>
-      )}
+      {(loadedPlan) => <PlanDetails plan={loadedPlan} />}
     </ReadScreen>
   );
 }

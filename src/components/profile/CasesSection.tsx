@@ -3,8 +3,8 @@ import type { Student } from "@waymark/contract/students";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { openCaseMeetingForm } from "../cases/case-links";
 import { CaseRow } from "../cases/CaseRow";
+import { openCaseMeetingForm, openMeetingHistory } from "../meetings/meeting-links";
 import { MeetingHistoryRow } from "../meetings/MeetingHistoryRow";
 import { Button } from "../ui/Button";
 import { Footnote } from "../ui/Footnote";
@@ -24,8 +24,6 @@ export function CasesSection({ student, section: { cases, latestMeetings } }: Pr
   const openForm = (pathname: string) => router.push({ pathname, params: { studentId: id, name } });
   const openMeetingForm = () =>
     activeCase ? openCaseMeetingForm(activeCase) : openForm("/meetings/new");
-  const openMeetingList = () =>
-    router.push({ pathname: "/students/[id]/meetings", params: { id, name } });
 
   return (
     <>
@@ -37,13 +35,16 @@ export function CasesSection({ student, section: { cases, latestMeetings } }: Pr
       />
       <RowGroup emptyText={t("cases.emptyTitle")}>
         {cases.map((studentCase) => (
-          <CaseRow key={studentCase.id} studentCase={studentCase} />
+          <CaseRow key={studentCase.id} studentCase={studentCase} hasStudentName={false} />
         ))}
       </RowGroup>
       <SectionHeader
         title={t("meetings.title")}
         action={
-          latestMeetings.length > 0 && { label: t("common.seeAll"), onPress: openMeetingList }
+          latestMeetings.length > 0 && {
+            label: t("common.seeAll"),
+            onPress: () => openMeetingHistory(id, name),
+          }
         }
       />
       <RowGroup emptyText={t("meetings.emptyTitle")}>

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useMe } from "../../hooks/me.hooks";
 import { joinDetails } from "../../utils/format";
 import { buildPlanPill, describePlanAuthor } from "../plans/plan-text";
+import { Footnote } from "../ui/Footnote";
 import { IconTile } from "../ui/IconTile";
 import { Row } from "../ui/Row";
 import { RowGroup } from "../ui/RowGroup";
@@ -49,6 +50,7 @@ export function PlansSection({ student, section }: Props) {
           );
         })}
       </RowGroup>
+      <Footnote text={t("plans.visibility")} />
     </>
   );
 }

@@ -1,21 +1,23 @@
+import type { Case } from "@waymark/contract/cases";
 import { reportFieldsSchema } from "@waymark/contract/reports";
-import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { useCase } from "../../hooks/cases.hooks";
 import { useCreateReport } from "../../hooks/reports.hooks";
+import { useRouteId } from "../../hooks/useRouteId";
 import { useNewRecordId, useSchemaForm } from "../../hooks/useSchemaForm";
 import { FormScreen } from "../form/FormScreen";
+import { ReadScreen } from "../ui/ReadScreen";
 import { ReportFormFields } from "./ReportFormFields";
 
-export function NewReportScreen() {
+function NewReportForm({ studentCase: { id: caseId, studentName } }: { studentCase: Case }) {
   const { t } = useTranslation();
-  const { id: caseId, name } = useLocalSearchParams<{ id: string; name?: string }>();
   const id = useNewRecordId();
   const form = useSchemaForm(reportFieldsSchema, { title: "", body: "" });
   return (
     <FormScreen
       title={t("reports.write")}
-      subtitle={name}
+      subtitle={studentName}
       form={form}
       write={useCreateReport()}
       buildRequest={(fields) => ({ params: { id: caseId }, body: { ...fields, id } })}
@@ -26,4 +28,11 @@ export function NewReportScreen() {
       <ReportFormFields control={form.control} />
     </FormScreen>
   );
+}
+
+export function NewReportScreen() {
+  const { t } = useTranslation();
+  const read = useCase(useRouteId());
+  if (!read.data) return <ReadScreen title={t("reports.write")} read={read} />;
+  return <NewReportForm studentCase={read.data} />;
 }

@@ -24,7 +24,7 @@ export function ReportFormFields({
         multiline
         style={styles.body}
       />
-      <Footnote text={t("reports.caseVisibility")} />
+      <Footnote text={t("reports.draftVisibility")} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useRouteId } from "../../hooks/useRouteId";
 import { colors } from "../../theme";
 import { formatDate, joinDetails } from "../../utils/format";
 import { formatStaffName } from "../../utils/names";
-import { buildDeleteAction } from "../cases/delete-action";
+import { buildDeleteAction } from "../form/delete-action";
 import { ResultsVisibility } from "../results/ResultsVisibility";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -67,7 +67,11 @@ export function ReportScreen() {
           </Card>
           {report.caseId && report.status === "final" && <ReportSharing report={report} />}
           {report.authorId ? (
-            <Footnote text={t("reports.caseVisibility")} />
+            <Footnote
+              text={t(
+                report.status === "draft" ? "reports.draftVisibility" : "reports.caseVisibility",
+              )}
+            />
           ) : (
             <ResultsVisibility />
           )}

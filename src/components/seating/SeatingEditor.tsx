@@ -2,14 +2,15 @@ import type { RosterStudent, SeatingPlan } from "@waymark/contract/seating";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSaveSeatingPlan } from "../../hooks/seating.hooks";
+import { useDeleteSeatingPlan, useSaveSeatingPlan } from "../../hooks/seating.hooks";
 import { useBaseVersion, useNewRecordId } from "../../hooks/useSchemaForm";
 import { goBack } from "../../utils/navigation";
 import { SentPayloadNote } from "../ai/SentPayloadNote";
+import { buildDeleteAction } from "../form/delete-action";
 import { FormScreen } from "../form/FormScreen";
+import { Button } from "../ui/Button";
 import { Footnote } from "../ui/Footnote";
 import { ArrangementError } from "./ArrangementError";
-import { DeleteLayoutButton } from "./DeleteLayoutButton";
 import { GridSheet } from "./GridSheet";
 import { GridSummary } from "./GridSummary";
 import { RepairButton } from "./RepairButton";
@@ -39,6 +40,7 @@ export function SeatingEditor({ classId, className, roster, plan }: Props) {
   const chartAction = useChartAction(classId, layout);
   const [isGridSheetOpen, setIsGridSheetOpen] = useState(!plan);
   const save = useSaveSeatingPlan();
+  const deletion = useDeleteSeatingPlan();
   const newId = useNewRecordId();
   const version = useBaseVersion(plan?.version, form.formState.isDirty, save);
   const editor = { layout, students, onChange: changeLayout };
@@ -73,7 +75,12 @@ export function SeatingEditor({ classId, className, roster, plan }: Props) {
       </SeatingBoard>
       <GridSummary layout={layout} studentCount={students.length} onPress={openGridSheet} />
       <Footnote text={t("seating.visibility")} />
-      {plan && <DeleteLayoutButton planId={plan.id} onDeleted={leaveEditor} />}
+      {plan && (
+        <Button
+          variant="secondaryDanger"
+          {...buildDeleteAction("seating", deletion, plan.id, leaveEditor)}
+        />
+      )}
       {isGridSheetOpen && <GridSheet {...editor} onClose={() => setIsGridSheetOpen(false)} />}
     </FormScreen>
   );

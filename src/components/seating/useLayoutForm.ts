@@ -20,13 +20,9 @@ const formSchema = z.object({ layout: layoutSchema as z.ZodType<Layout, Layout> 
 /** The layout being edited, as one form field with an undo stack. */
 export function useLayoutForm(plan: SeatingPlan | undefined, students: RosterStudent[]) {
   const [emptyLayout] = useState(() => createEmptyLayout(students.length));
-  const [basePlan, setBasePlan] = useState(plan);
   const form = useSchemaForm(formSchema, {
-    layout: basePlan ? pruneLayout(basePlan, basePlan.students) : emptyLayout,
+    layout: plan ? pruneLayout(plan, plan.students) : emptyLayout,
   });
-  // Merging a fresher plan into an edited one could seat a student twice, so only a clean form follows it.
-  if (!form.formState.isDirty && basePlan !== plan) setBasePlan(plan);
-
   const { field } = useController({ control: form.control, name: "layout" });
   const layout = useMemo(() => pruneLayout(field.value, students), [field.value, students]);
   const [undoStack, setUndoStack] = useState<Layout[]>([]);

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,8 +6,7 @@ import { SectionHeader } from "../ui/SectionHeader";
 
 interface Props<Item> {
   title: string;
-  /** The route of the whole list. */
-  listPath: string;
+  onOpenList: () => void;
   preview: { items: Item[]; totalCount: number };
   renderRow: (item: Item) => ReactElement;
   /** Without it, an empty section is hidden. */
@@ -17,7 +15,7 @@ interface Props<Item> {
 
 export function PreviewSection<Item>({
   title,
-  listPath,
+  onOpenList,
   preview,
   renderRow,
   emptyText,
@@ -30,8 +28,9 @@ export function PreviewSection<Item>({
       <SectionHeader
         title={title}
         action={{
-          label: totalCount > 0 ? t("today.allCount", { totalCount }) : t("common.seeAll"),
-          onPress: () => router.navigate(listPath),
+          label:
+            totalCount > items.length ? t("today.allCount", { totalCount }) : t("common.seeAll"),
+          onPress: onOpenList,
         }}
       />
       <RowGroup emptyText={emptyText}>{items.map(renderRow)}</RowGroup>

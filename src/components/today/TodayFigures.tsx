@@ -2,6 +2,7 @@ import type { Today } from "@waymark/contract/today";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { openListTab } from "../../hooks/useListFilters";
 import type { Tone } from "../../theme";
 import { FigureTile, MIN_TILE_WIDTH } from "../ui/FigureTile";
 import { WrapRow } from "../ui/WrapRow";
@@ -28,7 +29,7 @@ export function TodayFigures({ today }: { today: Today }) {
           label={t("today.plans", { count: duePlans.totalCount })}
           caption={t("today.dueForReview")}
           tone={getCountTone(duePlans.totalCount, "warning")}
-          onPress={() => router.navigate("/staff/plans")}
+          onPress={() => openListTab("/staff/plans")}
         />
         <FigureTile
           value={waitingRequestCount}
@@ -55,7 +56,7 @@ export function TodayFigures({ today }: { today: Today }) {
         label={t("today.openCases", { count: guidance.openCaseCount })}
         caption={t("today.overdueCount", { count: guidance.overdueItemCount })}
         tone="primary"
-        onPress={() => router.navigate("/staff/cases")}
+        onPress={() => openListTab("/staff/cases")}
       />
       <FigureTile
         value={guidance.unacknowledgedWarningCount}

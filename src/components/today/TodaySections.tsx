@@ -2,6 +2,7 @@ import type { Today } from "@waymark/contract/today";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { openListTab } from "../../hooks/useListFilters";
 import { ActionItemRow } from "../action-items/ActionItemRow";
 import { AttentionRow } from "../attention/AttentionRow";
 import { MeetingRow } from "../meetings/MeetingRow";
@@ -20,7 +21,7 @@ export function TodaySections({ today }: { today: Today }) {
   const attentionSection = (
     <PreviewSection
       title={t("attention.title")}
-      listPath="/attention"
+      onOpenList={() => router.push("/attention")}
       preview={today.attention}
       emptyText={t("attention.views.active.emptyTitle")}
       renderRow={(item) => <AttentionRow key={item.studentId} item={item} isCompact />}
@@ -31,13 +32,13 @@ export function TodaySections({ today }: { today: Today }) {
     <>
       <PreviewSection
         title={t("today.actionItems")}
-        listPath="/action-items"
+        onOpenList={() => router.push("/action-items")}
         preview={today.actionItems}
         renderRow={(item) => <ActionItemRow key={item.id} item={item} />}
       />
       <PreviewSection
         title={t("today.planReviews")}
-        listPath="/staff/plans"
+        onOpenList={() => openListTab("/staff/plans")}
         preview={today.duePlans}
         renderRow={(plan) => <PlanRow key={plan.id} plan={plan} />}
       />

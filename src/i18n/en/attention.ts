@@ -31,7 +31,7 @@ export const attention = {
   setAsideUntilDate: "Set aside until a date",
   setAsideUntilDateHint: "Returns sooner if their data gets worse",
   setAsideUntilWorse: "Set aside until data gets worse",
-  returnDate: "Back on the list on",
+  returnDate: "{{name}} returns to the list on",
   setAsideSaved: "{{name}} is set aside.",
   bringBack: "Bring back to the list",
   broughtBack: "{{name}} is back on the list.",

@@ -26,7 +26,6 @@ export const cases = {
   emptyText: "Open a case to keep a student’s meetings, action items and reports in one place.",
   filteredText: "No case matches these filters.",
   visibility: "Seen only by the guidance unit.",
-  studentProfile: "Student’s profile",
   owner: "Case owner: {{name}}",
   tabs: {
     overview: "Overview",

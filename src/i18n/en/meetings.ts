@@ -3,6 +3,10 @@ export const meetings = {
   meeting: "Meeting",
   log: "Log a meeting",
   plan: "Plan a meeting",
+  planHint:
+    "With a later time, the sender sees their request as planned. Otherwise they see it as done. The app doesn’t tell them the time.",
+  history: "All meetings with this student",
+  historyHint: "Including drop-ins outside this case",
   edit: "Edit meeting",
   planned: "Planned",
   notes: "Notes",

@@ -41,6 +41,8 @@ export const reports = {
     "The family can no longer open it in the app. A copy that they have already saved stays with them.",
   withdrawn: "Report withdrawn.",
   sharePdf: "Share as PDF",
+  draftVisibility:
+    "A draft is seen only by the guidance unit. Once it is final, you can share it with the family.",
   caseVisibility:
     "Seen by the guidance unit, and by family members it is shared with. Teachers can’t see it.",
 };

@@ -29,7 +29,6 @@ export const cases: typeof english = {
     "Bir öğrencinin görüşmelerini, eylem maddelerini ve raporlarını bir arada tutmak için vaka açın.",
   filteredText: "Bu filtrelere uyan vaka yok.",
   visibility: "Yalnızca rehberlik servisi görür.",
-  studentProfile: "Öğrencinin profili",
   owner: "Vaka sorumlusu: {{name}}",
   tabs: {
     overview: "Özet",

@@ -5,6 +5,10 @@ export const meetings: typeof english = {
   meeting: "Görüşme",
   log: "Görüşme kaydet",
   plan: "Görüşme planla",
+  planHint:
+    "İleri bir zaman seçerseniz gönderen, talebini planlandı olarak görür; aksi hâlde tamamlandı olarak görür. Uygulama ona görüşme saatini bildirmez.",
+  history: "Bu öğrenciyle tüm görüşmeler",
+  historyHint: "Bu vakanın dışındakiler de dâhil",
   edit: "Görüşmeyi düzenle",
   planned: "Planlandı",
   notes: "Notlar",

@@ -21,7 +21,6 @@ export const plans: typeof english = {
   startedOn: "Başlangıç: {{date}}",
   visibility:
     "Bunu öğrencinin öğretmenleri ve rehber öğretmenler okuyabilir. Öğrenci ve velileri okuyamaz.",
-  openProfile: "Profili aç",
   hasPlan: "Planı olanlar",
   reviewOn: "Plan değerlendirmesi: {{date}}",
   noClassPlansTitle: "Bu sınıfta planı olan yok.",
@@ -39,10 +38,9 @@ export const plans: typeof english = {
       colleague: "Yapay zekâ önerisi, planı hazırlayan düzenledi",
     },
   },
-  editPlan: "Planı düzenle",
   savePlan: "Planı kaydet",
   saved: "Plan kaydedildi.",
-  deletePlan: "Planı sil",
+  delete: "Planı sil",
   deleteTitle: "Bu plan silinsin mi?",
   deleteText: "Hedefleri, destek adımları ve değerlendirmeleri herkes için silinir.",
   deleted: "Plan silindi.",
@@ -84,7 +82,7 @@ export const plans: typeof english = {
   review: {
     title: "Plan değerlendirmesi",
     history: "Değerlendirmeler",
-    start: "Planı değerlendir",
+    start: "Değerlendir",
     restart: "Değerlendir ve yeniden başlat",
     outcome: "Sonuç",
     outcomes: {

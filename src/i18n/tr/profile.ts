@@ -3,7 +3,7 @@ import type { profile as english } from "../en/profile";
 export const profile: typeof english = {
   grade: "{{level}}. sınıf",
   tabs: {
-    overview: "Genel",
+    overview: "Özet",
     support: "Destek",
     family: "Aile",
     careers: "Meslekler",

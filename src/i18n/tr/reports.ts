@@ -42,5 +42,7 @@ export const reports: typeof english = {
   withdrawText: "Aile raporu artık uygulamada açamaz. Daha önce kaydettikleri kopya onlarda kalır.",
   withdrawn: "Rapor geri çekildi.",
   sharePdf: "PDF olarak paylaş",
+  draftVisibility:
+    "Taslağı yalnızca rehberlik servisi görür. Kesinleştikten sonra aileyle paylaşabilirsiniz.",
   caseVisibility: "Rehberlik servisi ve paylaşıldığı aile üyeleri görür. Öğretmenler göremez.",
 };

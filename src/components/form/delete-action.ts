@@ -1,15 +1,14 @@
 import type { Write } from "../../hooks/useWrite";
 import { i18n } from "../../i18n/i18n";
 import { goBack } from "../../utils/navigation";
-import type { HeaderProps } from "../ui/Header";
 
-/** A header button that asks, deletes the record `id` and leaves its screen. */
+/** The props of a button that asks, deletes the record `id` and leaves its screen. */
 export function buildDeleteAction(
-  resource: "meetings" | "actionItems" | "reports",
+  resource: "meetings" | "actionItems" | "reports" | "plans" | "seating",
   write: Write<{ params: { id: string } }, void>,
   id: string,
   onDeleted = goBack,
-): HeaderProps["action"] {
+) {
   const deleteRecord = () =>
     write.sendRequest(
       { params: { id } },
@@ -25,7 +24,7 @@ export function buildDeleteAction(
       },
     );
   return {
-    icon: "trash-outline",
+    icon: "trash-outline" as const,
     label: i18n.t(`${resource}.delete`),
     write,
     onPress: deleteRecord,
