@@ -15,12 +15,12 @@ export function ProfileOverview({ profile }: { profile: Profile }) {
       {TEST_KINDS.map((kind) => (
         <TestSection key={kind} kind={kind} results={profile.results} />
       ))}
+      <ResultsVisibility />
       <LatestReports
         studentId={profile.id}
         studentName={profile.displayName}
         reports={profile.latestReports}
       />
-      <ResultsVisibility />
     </>
   );
 }
