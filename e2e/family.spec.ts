@@ -112,11 +112,11 @@ test("a counsellor opens a survey for a whole class in one step", async ({ app, 
   await page.goto(`/staff/classes/${server.getId("class10B")}`);
   await app.pressButton("Send to class");
   await app.checkScreen("send-to-class");
-  await app.pressDialogButton(/^Open survey/);
+  await app.pressDialogButton(/^Send survey/);
   await app.checkScreen("new-survey");
 
-  await app.pressButton("Open survey");
-  await app.pressDialogButton("Open survey");
+  await app.pressButton("Send survey");
+  await app.pressDialogButton("Send survey");
 
   await expect(app.getText("0 of 30 families answered")).toBeVisible();
   await app.checkScreen("batch");

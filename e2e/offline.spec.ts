@@ -11,7 +11,7 @@ function waitForStoredReads(page, readCount) {
 }
 
 // Each role's prefetched screens, and the user.
-const STUDENT_READ_COUNT = 5;
+const STUDENT_READ_COUNT = 6;
 const PARENT_READ_COUNT = 4;
 
 test("check 11: offline, Risk shows the cached graph with a banner and saves are disabled", async ({

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 
 import { alertsApi } from "../api/alerts.api";
 import { queryClient } from "../offline/query-client";
+import { addListFallback } from "./list-fallback";
 import { useIsOnline } from "./useIsOnline";
 import { usePagedRead, useRead } from "./useRead";
 import { type Audience, useSend } from "./useSend";
@@ -15,6 +16,9 @@ export const useAlerts = (studentId: string) =>
   usePagedRead(alertsApi.listAlerts, { params: { id: studentId }, query: {} });
 
 export const useAlert = (id: string) => useRead(alertsApi.getAlert, { params: { id } });
+
+export const useReceivedAlert = (id: string) =>
+  addListFallback(useAlert(id), alertsApi.listReceivedAlerts.endpoint, id);
 
 export const useSendAlert = (audience: Audience) =>
   useSend<AddressedAlert>(audience, alertsApi.createAlert, alertsApi.createClassAlerts);

@@ -1,6 +1,7 @@
-import type { SurveyWindow } from "@waymark/contract/surveys";
+import type { Survey, SurveyWindow } from "@waymark/contract/surveys";
 
 import { surveysApi } from "../api/surveys.api";
+import { addListFallback } from "./list-fallback";
 import { usePagedRead, useRead } from "./useRead";
 import { type Audience, useSend } from "./useSend";
 import { useWrite } from "./useWrite";
@@ -12,7 +13,10 @@ export const useSurveys = (studentId: string) =>
 
 export const useSurvey = (id: string) => useRead(surveysApi.getSurvey, { params: { id } });
 
-export const useOpenSurvey = (audience: Audience) =>
+export const useReceivedSurvey = (id: string) =>
+  addListFallback<Survey>(useSurvey(id), surveysApi.listReceivedSurveys.endpoint, id);
+
+export const useSendSurvey = (audience: Audience) =>
   useSend<SurveyWindow>(audience, surveysApi.createSurvey, surveysApi.createClassSurveys);
 
 export const useUpdateSurvey = () => useWrite(surveysApi.updateSurvey);

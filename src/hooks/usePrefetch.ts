@@ -38,6 +38,7 @@ const TAB_PREFETCHERS: Record<Role, (userId: string) => void> = {
     prefetchRead(studentsApi.listResults, { params: { id } });
     prefetchRead(studentsApi.listRisk, { params: { id } });
     prefetchPagedRead(tasksApi.listTasks, { params: { id }, query: { status: "open" } });
+    prefetchPagedRead(tasksApi.listTasks, { params: { id }, query: { status: "done" } });
     prefetchRead(careersApi.listCareers, { params: { id } });
   },
   parent() {

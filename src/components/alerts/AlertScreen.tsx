@@ -1,9 +1,10 @@
 import type { Alert } from "@waymark/contract/alerts";
 import { useTranslation } from "react-i18next";
 
-import { useAcknowledgeAlert, useAlert, useReadReceipt } from "../../hooks/alerts.hooks";
+import { useAcknowledgeAlert, useReadReceipt, useReceivedAlert } from "../../hooks/alerts.hooks";
 import { useRouteId } from "../../hooks/useRouteId";
 import { formatDate } from "../../utils/format";
+import { AskToMeetLinks } from "../requests/AskToMeetLinks";
 import { Button } from "../ui/Button";
 import { Footnote } from "../ui/Footnote";
 import { Notice } from "../ui/Notice";
@@ -30,11 +31,11 @@ function AcknowledgeButton({ alert: { id, version } }: { alert: Alert }) {
 
 export function AlertScreen() {
   const { t } = useTranslation();
-  const read = useAlert(useRouteId());
+  const read = useReceivedAlert(useRouteId());
   useReadReceipt(read.data);
   return (
     <ReadScreen
-      title={t("alerts.alert")}
+      title={t("family.kinds.alert.name")}
       subtitle={read.data?.studentName}
       read={read}
       footer={read.data?.acknowledgedAt === null && <AcknowledgeButton alert={read.data} />}
@@ -53,6 +54,7 @@ export function AlertScreen() {
             <Footnote icon="information-circle-outline" text={t("alerts.acknowledgeHint")} />
           )}
           <Footnote text={t("alerts.parentVisibility")} />
+          <AskToMeetLinks studentId={alert.studentId} studentName={alert.studentName} />
         </>
       )}
     </ReadScreen>

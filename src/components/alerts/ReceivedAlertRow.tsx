@@ -2,6 +2,7 @@ import type { Alert } from "@waymark/contract/alerts";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { i18n } from "../../i18n/i18n";
 import { capitaliseText, formatRelativeDay, joinDetails } from "../../utils/format";
 import { getFirstName } from "../../utils/names";
 import { IconTile } from "../ui/IconTile";
@@ -15,11 +16,15 @@ interface Props {
   hasChildName?: boolean;
 }
 
+function buildReceiptPill({ readAt, acknowledgedAt }: Alert): PillProps {
+  if (acknowledgedAt) return { text: i18n.t("alerts.acknowledged"), tone: "success" };
+  return readAt
+    ? { text: i18n.t("alerts.toAcknowledge"), tone: "warning" }
+    : { text: i18n.t("alerts.new"), tone: "danger" };
+}
+
 export function ReceivedAlertRow({ alert, hasChildName }: Props) {
   const { t } = useTranslation();
-  const pendingPill: PillProps = alert.readAt
-    ? { text: t("alerts.toAcknowledge"), tone: "warning" }
-    : { text: t("alerts.new"), tone: "danger" };
   return (
     <Row
       title={alert.title || alert.text}
@@ -27,12 +32,10 @@ export function ReceivedAlertRow({ alert, hasChildName }: Props) {
       subtitle={joinDetails(
         hasChildName && getFirstName(alert.studentName),
         t(`alerts.kinds.${alert.kind}`),
-        alert.acknowledgedAt
-          ? t("alerts.acknowledged")
-          : capitaliseText(formatRelativeDay(alert.createdAt)),
+        capitaliseText(formatRelativeDay(alert.createdAt)),
       )}
       leading={<IconTile {...ALERT_KIND_STYLES[alert.kind]} />}
-      pill={!alert.acknowledgedAt && pendingPill}
+      pill={buildReceiptPill(alert)}
       onPress={() => router.push(`/alerts/${alert.id}`)}
     />
   );

@@ -5,11 +5,10 @@ import { SentListScreen } from "../sent/SentListScreen";
 import { SentAlertRow } from "./SentAlertRow";
 
 export function SentAlertListScreen() {
-  const { studentId, name } = useLocalSearchParams<{ studentId: string; name?: string }>();
+  const { studentId } = useLocalSearchParams<{ studentId: string }>();
   return (
     <SentListScreen
       kind="alert"
-      studentName={name}
       read={useAlerts(studentId)}
       renderRow={(alert) => <SentAlertRow alert={alert} />}
     />

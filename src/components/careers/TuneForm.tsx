@@ -30,12 +30,16 @@ export function TuneForm({ storedRatings }: { storedRatings: InterestRatings | n
   const saveWrite = useSavePreferences();
   const resetWrite = useResetPreferences();
 
-  function resetRatings(): Promise<void> {
+  function leaveForm(): void {
     // Drops unsaved changes, so that leaving does not ask about them.
     form.reset();
+    goBack();
+  }
+
+  function resetRatings(): Promise<void> {
     return resetWrite.sendRequest(
       { params },
-      { successMessage: t("careers.tune.resetMessage"), onSuccess: goBack },
+      { successMessage: t("careers.tune.resetMessage"), onSuccess: leaveForm },
     );
   }
 

@@ -5,7 +5,7 @@ import { getFirstName } from "../../utils/names";
 import { openStudentScreen } from "../../utils/navigation";
 import { LatestAlerts } from "../alerts/LatestAlerts";
 import { LatestReports } from "../reports/LatestReports";
-import { AskToMeetRow } from "../requests/AskToMeetRow";
+import { AskToMeetLinks } from "../requests/AskToMeetLinks";
 import { ResultsVisibility } from "../results/ResultsVisibility";
 import { RiskCard } from "../risk/RiskCard";
 import { SurveyBanner } from "../surveys/SurveyBanner";
@@ -25,6 +25,7 @@ export function ChildOverview({ child }: { child: ChildSummary }) {
   return (
     <>
       <RiskCard history={child.recentRisk} hasChart={false} />
+      {child.recentRisk.length > 0 && <ResultsVisibility />}
       <LatestAlerts alerts={child.latestAlerts} />
       {child.unansweredSurvey && <SurveyBanner survey={child.unansweredSurvey} />}
       <LatestReports
@@ -42,9 +43,8 @@ export function ChildOverview({ child }: { child: ChildSummary }) {
             onPress={() => openStudentScreen(screen, child.id, child.displayName)}
           />
         ))}
-        <AskToMeetRow studentId={child.id} studentName={child.displayName} />
       </RowGroup>
-      <ResultsVisibility />
+      <AskToMeetLinks studentId={child.id} studentName={child.displayName} />
     </>
   );
 }

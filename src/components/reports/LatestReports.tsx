@@ -2,6 +2,7 @@ import type { ReportSummary } from "@waymark/contract/reports";
 import { useTranslation } from "react-i18next";
 
 import { openStudentScreen } from "../../utils/navigation";
+import { Footnote } from "../ui/Footnote";
 import { RowGroup } from "../ui/RowGroup";
 import { SectionHeader } from "../ui/SectionHeader";
 import { ReportRow } from "./ReportRow";
@@ -29,6 +30,7 @@ export function LatestReports({ studentId, studentName, reports }: Props) {
           <ReportRow key={report.id} report={report} />
         ))}
       </RowGroup>
+      <Footnote text={t("results.reportsVisibility")} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useReports } from "../../hooks/reports.hooks";
 import { useStudentSubject } from "../../hooks/useStudentSubject";
+import { Footnote } from "../ui/Footnote";
 import { ListScreen } from "../ui/ListScreen";
 import { ReportRow } from "./ReportRow";
 
@@ -16,6 +17,7 @@ export function ReportListScreen() {
       items={read.data?.items}
       getKey={(report) => report.id}
       renderRow={(report) => <ReportRow report={report} />}
+      listFooter={<Footnote text={t("results.reportsVisibility")} />}
       emptyState={{
         icon: "document-text-outline",
         title: t("reports.emptyTitle"),

@@ -17,15 +17,14 @@ export function ResultsScreen() {
         const hasResults = items.some((result) => result.kind !== "sel");
         return (
           <>
-            {!hasResults && <NoResults />}
             <TestSection kind="personality" results={items} />
+            <TestSection kind="interests" results={items} />
+            {hasResults ? <ResultsVisibility /> : <NoResults />}
             <LatestReports
               studentId={studentId}
               studentName={studentName}
               reports={latestReports}
             />
-            <TestSection kind="interests" results={items} />
-            {(hasResults || latestReports.length > 0) && <ResultsVisibility />}
           </>
         );
       }}

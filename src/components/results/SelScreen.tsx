@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useResults } from "../../hooks/students.hooks";
 import { useStudentSubject } from "../../hooks/useStudentSubject";
+import { AskToMeetLinks } from "../requests/AskToMeetLinks";
 import { IconTile } from "../ui/IconTile";
 import { ReadScreen } from "../ui/ReadScreen";
 import { Row } from "../ui/Row";
@@ -38,17 +39,23 @@ function SelHighlights({ result }: { result: TestResult }) {
 
 export function SelScreen() {
   const { t } = useTranslation();
-  const { studentId, header } = useStudentSubject(t("results.sel.title"));
+  const { studentId, studentName, header } = useStudentSubject(t("results.sel.title"));
   return (
     <ReadScreen {...header} read={useResults(studentId)}>
       {({ items }) => {
         const latest = items.find((result) => result.kind === "sel");
-        if (!latest) return <NoResults icon="heart-outline" />;
         return (
           <>
-            <TestSection kind="sel" results={items} />
-            <SelHighlights result={latest} />
-            <ResultsVisibility />
+            {latest ? (
+              <>
+                <TestSection kind="sel" results={items} />
+                <SelHighlights result={latest} />
+                <ResultsVisibility />
+              </>
+            ) : (
+              <NoResults icon="heart-outline" />
+            )}
+            <AskToMeetLinks studentId={studentId} studentName={studentName} />
           </>
         );
       }}

@@ -1,16 +1,14 @@
-import { isStaffRole } from "@waymark/contract/common";
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../hooks/me.hooks";
 import { useRiskHistory } from "../../hooks/students.hooks";
 import { useStudentSubject } from "../../hooks/useStudentSubject";
-import { AskToMeetRow } from "../requests/AskToMeetRow";
+import { AskToMeetLinks } from "../requests/AskToMeetLinks";
 import { ResultsVisibility } from "../results/ResultsVisibility";
 import { EmptyState } from "../ui/EmptyState";
 import { ReadScreen } from "../ui/ReadScreen";
-import { RowGroup } from "../ui/RowGroup";
 import { SectionHeader } from "../ui/SectionHeader";
-import { NextStepRow } from "./NextStepRow";
+import { NextStepCard } from "./NextStepCard";
 import { RiskCard } from "./RiskCard";
 import { RiskInputTiles } from "./RiskInputTiles";
 import { useCurrentRisk } from "./useCurrentRisk";
@@ -30,6 +28,8 @@ export function RiskScreen() {
               <RiskCard history={items} hasInputs={false} />
               <SectionHeader title={t("risk.inputsTitle")} />
               <RiskInputTiles risk={risk} />
+              <ResultsVisibility />
+              {role === "student" && <NextStepCard risk={risk} />}
             </>
           ) : (
             <EmptyState
@@ -38,11 +38,7 @@ export function RiskScreen() {
               text={t("risk.emptyText")}
             />
           )}
-          <RowGroup>
-            {risk && role === "student" && <NextStepRow risk={risk} />}
-            {!isStaffRole(role) && <AskToMeetRow studentId={studentId} studentName={studentName} />}
-          </RowGroup>
-          {risk && <ResultsVisibility />}
+          <AskToMeetLinks studentId={studentId} studentName={studentName} />
         </>
       )}
     </ReadScreen>

@@ -1,5 +1,6 @@
 import type { BatchKind, SentRecord } from "@waymark/contract/batches";
 import type { Page } from "@waymark/contract/common";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,23 +10,18 @@ import { SENT_KIND_ICONS } from "./sent-kinds";
 
 interface Props<Item> {
   kind: BatchKind;
-  studentName: string | undefined;
   read: Read<Page<Item>>;
   renderRow: (item: Item) => ReactElement;
 }
 
-/** Every record of one kind about a student. */
-export function SentListScreen<Item extends SentRecord>({
-  kind,
-  studentName,
-  read,
-  renderRow,
-}: Props<Item>) {
+/** Every record of one kind about the route's student. */
+export function SentListScreen<Item extends SentRecord>({ kind, read, renderRow }: Props<Item>) {
   const { t } = useTranslation();
+  const { name } = useLocalSearchParams<{ name?: string }>();
   return (
     <ListScreen
       title={t(`${kind}s.title`)}
-      subtitle={studentName}
+      subtitle={name}
       read={read}
       items={read.data?.items}
       getKey={(item) => item.id}

@@ -11,7 +11,7 @@ import { SectionHeader } from "../ui/SectionHeader";
 import { HoursTiles } from "./HoursTiles";
 import { formatHours } from "./survey-text";
 
-export function AnswerSummary({ answer }: { answer: SurveyAnswer }) {
+export function AnswerSummary({ title, answer }: { title: string; answer: SurveyAnswer }) {
   const { t } = useTranslation();
   const totalHours = sumHours(Object.values(answer.hoursByCategory));
   const lines = [
@@ -20,7 +20,7 @@ export function AnswerSummary({ answer }: { answer: SurveyAnswer }) {
   ];
   return (
     <>
-      <SectionHeader title={answer.displayName} detail={formatDate(answer.submittedAt)} />
+      <SectionHeader title={title} detail={formatDate(answer.submittedAt)} />
       <Card>
         <HoursTiles hoursByCategory={answer.hoursByCategory} />
         {lines.map(({ label, value }) => (

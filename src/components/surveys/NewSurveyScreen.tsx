@@ -1,7 +1,7 @@
 import { surveyWindowSchema } from "@waymark/contract/surveys";
 
 import { useMe } from "../../hooks/me.hooks";
-import { useOpenSurvey } from "../../hooks/surveys.hooks";
+import { useSendSurvey } from "../../hooks/surveys.hooks";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { addDaysToDate } from "../../utils/dates";
 import { type AudienceProps, AudienceResolver } from "../sent/AudienceResolver";
@@ -17,7 +17,7 @@ function NewSurveyForm(props: AudienceProps) {
     openTo: addDaysToDate(today, DEFAULT_DURATION_DAYS),
   });
   return (
-    <SendFormScreen {...props} kind="survey" form={form} write={useOpenSurvey(props.audience)}>
+    <SendFormScreen {...props} kind="survey" form={form} write={useSendSurvey(props.audience)}>
       <SurveyFields control={form.control} />
     </SendFormScreen>
   );

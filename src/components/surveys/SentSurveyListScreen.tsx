@@ -5,11 +5,10 @@ import { SentListScreen } from "../sent/SentListScreen";
 import { SurveyRow } from "./SurveyRow";
 
 export function SentSurveyListScreen() {
-  const { studentId, name } = useLocalSearchParams<{ studentId: string; name?: string }>();
+  const { studentId } = useLocalSearchParams<{ studentId: string }>();
   return (
     <SentListScreen
       kind="survey"
-      studentName={name}
       read={useSurveys(studentId)}
       renderRow={(survey) => <SurveyRow survey={survey} />}
     />

@@ -26,7 +26,7 @@ export function SurveyOutcomeScreen() {
             text={t("surveys.window", formatSurveyWindow(survey))}
           />
           {survey.answers.map((answer) => (
-            <AnswerSummary key={answer.parentId} answer={answer} />
+            <AnswerSummary key={answer.parentId} title={answer.displayName} answer={answer} />
           ))}
           <RowGroup emptyText={survey.answers.length === 0 ? t("alerts.noParentsText") : undefined}>
             {survey.pendingParents.map((parent) => (

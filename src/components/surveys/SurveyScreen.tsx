@@ -2,7 +2,7 @@ import { getSurveyState } from "@waymark/contract/surveys";
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../hooks/me.hooks";
-import { useSurvey } from "../../hooks/surveys.hooks";
+import { useReceivedSurvey } from "../../hooks/surveys.hooks";
 import { useRouteId } from "../../hooks/useRouteId";
 import { joinDetails } from "../../utils/format";
 import { getFirstName } from "../../utils/names";
@@ -17,7 +17,7 @@ import { SurveyAnswerForm } from "./SurveyAnswerForm";
 export function SurveyScreen() {
   const { t } = useTranslation();
   const { today } = useMe().school;
-  const read = useSurvey(useRouteId());
+  const read = useReceivedSurvey(useRouteId());
   const survey = read.data;
   const title = t("surveys.screenTime");
   if (!survey) return <ReadScreen title={title} read={read} />;
@@ -42,7 +42,7 @@ export function SurveyScreen() {
           />
           {ownAnswer && (
             <>
-              <AnswerSummary answer={ownAnswer} />
+              <AnswerSummary title={t("surveys.ownAnswer")} answer={ownAnswer} />
               <Footnote text={t("surveys.parentVisibility")} />
             </>
           )}

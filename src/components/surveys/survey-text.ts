@@ -22,9 +22,9 @@ export function formatSurveyWindow({ openFrom, openTo }: SurveyWindow) {
 }
 
 /** "opens 8 Jan", "open until 15 Jan" or "closed 15 Jan 2027". */
-export function describeSurveyState(window: SurveyWindow, today: string): string {
-  const state = getSurveyState(window, today);
-  const date = state === "upcoming" ? window.openFrom : window.openTo;
+export function describeSurveyState(survey: SurveyWindow, today: string): string {
+  const state = getSurveyState(survey, today);
+  const date = state === "upcoming" ? survey.openFrom : survey.openTo;
   const day = formatDate(date, state === "closed" ? "medium" : "short");
   return i18n.t(`surveys.states.${state}`, { day });
 }

@@ -5,11 +5,10 @@ import { SentListScreen } from "../sent/SentListScreen";
 import { TaskRow } from "./TaskRow";
 
 export function SentTaskListScreen() {
-  const { studentId, name } = useLocalSearchParams<{ studentId: string; name?: string }>();
+  const { studentId } = useLocalSearchParams<{ studentId: string }>();
   return (
     <SentListScreen
       kind="task"
-      studentName={name}
       read={useTasks(studentId)}
       renderRow={(task) => <TaskRow task={task} />}
     />

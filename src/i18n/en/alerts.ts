@@ -1,6 +1,5 @@
 export const alerts = {
   title: "Alerts",
-  alert: "Alert",
   kinds: { recommendation: "Recommendation", warning: "Warning" },
   new: "New",
   notAcknowledged: "Not acknowledged",
@@ -18,8 +17,8 @@ export const alerts = {
   emptyTitle: "No alerts.",
   emptyText: "Recommendations and warnings from the guidance unit appear here.",
   parentVisibility:
-    "Seen by the parents it was sent to and the guidance unit, who also see when you read it.",
-  staffVisibility: "Seen by its recipients and the school’s counsellors, not by the student.",
+    "Seen by the parents it was sent to and the guidance unit. Only the guidance unit sees when you read it.",
+  staffVisibility: "Seen by its recipients and the guidance unit, not by the student.",
   fields: {
     recipients: "Recipients",
     kind: "Send as",

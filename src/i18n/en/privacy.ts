@@ -33,13 +33,17 @@ export const privacy = {
       },
       {
         record: "Alerts and screen-time surveys",
-        readers: "The parent they were sent to, and the guidance unit.",
+        readers: "The parents they were sent to, and the guidance unit.",
       },
     ],
     parent: [
       {
         record: "Your child’s results, risk index and school reports",
         readers: "Your child, their parents, their teachers and the guidance unit.",
+      },
+      {
+        record: "Reports that a counsellor shares with you",
+        readers: "The family members they are shared with, and the guidance unit. Not teachers.",
       },
       {
         record: "Your survey answers",
@@ -121,7 +125,7 @@ export const privacy = {
     },
     ai: {
       title: "What the AI gets",
-      text: "When a teacher asks for ideas, the AI gets numbers and a key that is used once. It never gets a name, school, class, contact or anything someone wrote. A person decides what to do with each idea.",
+      text: "When a teacher or a counsellor asks for ideas, the AI gets numbers and a key that is used once. It never gets a name, school, class, contact or anything someone wrote. A person decides what to do with each idea.",
     },
     phone: {
       title: "What stays on this phone",

@@ -4,7 +4,6 @@ const DEFAULT_URGENT_HELP =
 export const requests = {
   askToMeet: "Ask to meet a counsellor",
   askToMeetHint: "Only the guidance unit sees it",
-  status: "Status",
   statusOfRequests: "Status of sent requests",
   refer: "Refer",
   notForEmergencies: "This app is not for emergencies",
@@ -69,7 +68,7 @@ export const requests = {
   },
   statusTexts: {
     waiting: "The guidance unit has been told.",
-    planned: "A counsellor has taken this up.",
+    planned: "A counsellor has taken this up and will be in touch.",
     done: "The guidance unit has dealt with this.",
   },
   fromStudent: "From the student",

@@ -27,7 +27,10 @@ export const results = {
     "This score, from 0 to 100, comes from one of the school’s own tests. The guidance unit can explain it.",
   emptyTitle: "No results yet — tests are taken on the school's web platform.",
   emptyText: "Results appear here once the school has sent them.",
-  ownVisibility: "Seen by you, your parents, your teachers and the guidance unit.",
-  visibility:
-    "Results are seen by the student, their parents, their teachers and the guidance unit.",
+  visibility: {
+    student: "Seen by you, your parents, your teachers and the guidance unit.",
+    parent: "Seen by your child, their parents, their teachers and the guidance unit.",
+    staff: "Seen by the student, their parents, their teachers and the guidance unit.",
+  },
+  reportsVisibility: "Open a report to see who else can read it.",
 };

@@ -15,6 +15,7 @@ export const surveys = {
   hoursLabel: "{{category}}, hours",
   decrement: "{{category}}, half an hour less",
   increment: "{{category}}, half an hour more",
+  ownAnswer: "Your answer",
   total: "Total",
   bedtimeUse: "Uses a device at bedtime",
   submit: "Submit",
@@ -22,8 +23,8 @@ export const surveys = {
   editableHint: "You have answered. You can change your answer until the survey closes.",
   notOpenTitles: { upcoming: "This survey isn’t open yet.", closed: "This survey has closed." },
   notOpenText: "Answers can be given and changed only from {{openFrom}} to {{openTo}}.",
-  parentVisibility: "Seen by you and the guidance unit.",
-  staffVisibility: "Each parent sees only their own answer. The school’s counsellors see them all.",
+  parentVisibility: "Seen only by you and the guidance unit.",
+  staffVisibility: "Each parent sees only their own answer. The guidance unit sees them all.",
   explanation:
     "Linked parents are asked how many hours a day their child spends on games, social media, video and study, and about device use at bedtime.",
   fields: { openFrom: "First day", openTo: "Last day" },

@@ -19,8 +19,8 @@ export const tasks = {
   noteSaved: "Note saved.",
   undo: "Mark as not done",
   undone: "Moved back to your open tasks.",
-  studentVisibility: "Seen by you and the guidance unit.",
-  staffVisibility: "Seen by the student and the school’s counsellors.",
+  studentVisibility: "Seen only by you and the guidance unit.",
+  staffVisibility: "Seen by the student and the guidance unit, not by parents or teachers.",
   fields: {
     kind: "Send as",
     title: "Title",

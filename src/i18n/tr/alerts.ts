@@ -2,7 +2,6 @@ import type { alerts as english } from "../en/alerts";
 
 export const alerts: typeof english = {
   title: "Bildirimler",
-  alert: "Bildirim",
   kinds: { recommendation: "Öneri", warning: "Uyarı" },
   new: "Yeni",
   notAcknowledged: "Onaylanmadı",
@@ -20,8 +19,8 @@ export const alerts: typeof english = {
   emptyTitle: "Bildirim yok.",
   emptyText: "Rehberlik servisinin önerileri ve uyarıları burada görünür.",
   parentVisibility:
-    "Gönderildiği veliler ve rehberlik servisi görür. Servis, ne zaman okuduğunuzu da görür.",
-  staffVisibility: "Alıcılar ve okulun rehber öğretmenleri görür. Öğrenci görmez.",
+    "Gönderildiği veliler ve rehberlik servisi görür. Ne zaman okuduğunuzu yalnızca rehberlik servisi görür.",
+  staffVisibility: "Alıcılar ve rehberlik servisi görür. Öğrenci görmez.",
   fields: {
     recipients: "Alıcılar",
     kind: "Tür",

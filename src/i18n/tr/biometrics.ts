@@ -9,16 +9,15 @@ export const biometrics: typeof english = {
   useCode: "Gizlilik kodumu kullan",
   tryAgain: "Biyometriyi yeniden dene",
   offerTitle: "Biyometrik giriş açılsın mı?",
-  offerText:
-    "Waymark açılırken ve beş dakika uzak kaldığınızda yüzünüzü ya da parmak izinizi ister.",
+  offerText: "Waymark açılırken ve beş dakikalık aradan sonra yüz ya da parmak izi ister.",
   sharedPhoneWarning: "Bu telefonda yüzü ya da parmak izi kayıtlı olan herkes kilidi açabilir.",
   turnOn: "Aç",
   notNow: "Şimdi değil",
   setting: "Biyometrik giriş",
   availability: {
-    available: "Kilidi yüzünüzle ya da parmak izinizle açın.",
-    notEnrolled: "Önce telefon ayarlarından yüz ya da parmak izi ekleyin.",
-    denied: "Waymark’ın biyometri izni yok. Telefon ayarlarından izin verin.",
+    available: "Kilit yüz ya da parmak iziyle açılır.",
+    notEnrolled: "Önce telefon ayarlarından yüz ya da parmak izi eklenmelidir.",
+    denied: "Waymark’ın biyometri izni yok. İzin, telefon ayarlarından verilebilir.",
   },
   results: {
     success: "Biyometrik giriş açıldı.",

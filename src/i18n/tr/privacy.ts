@@ -21,7 +21,7 @@ export const privacy: typeof english = {
         readers: "Sen ve rehberlik servisi.",
       },
       {
-        record: "Görüşme isteklerin",
+        record: "Görüşme taleplerin",
         readers: "Sen ve rehberlik servisi. Velilerin ve öğretmenlerin görmez.",
       },
       {
@@ -35,13 +35,17 @@ export const privacy: typeof english = {
       },
       {
         record: "Bildirimler ve ekran süresi anketleri",
-        readers: "Gönderildiği veli ve rehberlik servisi.",
+        readers: "Gönderildiği veliler ve rehberlik servisi.",
       },
     ],
     parent: [
       {
         record: "Çocuğunuzun sonuçları, risk endeksi ve okul raporları",
         readers: "Çocuğunuz, velileri, öğretmenleri ve rehberlik servisi.",
+      },
+      {
+        record: "Rehber öğretmenin sizinle paylaştığı raporlar",
+        readers: "Paylaşıldığı aile üyeleri ve rehberlik servisi. Öğretmenler görmez.",
       },
       {
         record: "Anket yanıtlarınız",
@@ -53,7 +57,7 @@ export const privacy: typeof english = {
           "Alıcıları ve rehberlik servisi. Rehberlik servisi ne zaman okuyup onayladığınızı da görür.",
       },
       {
-        record: "Görüşme istekleriniz",
+        record: "Görüşme talepleriniz",
         readers: "Siz ve rehberlik servisi.",
       },
     ],
@@ -91,17 +95,18 @@ export const privacy: typeof english = {
     signOutTitle: "{{name}} cihazından çıkış yapılsın mı?",
     signOutText: "Cihaz yeniden bağlandığında çevrimdışı verileri silinir.",
     signedOut: "Cihazdan çıkış yapıldı.",
-    advice: "Tanımadığınız bir cihaz varsa çıkış yapın ve okuldan yeni bir gizlilik kodu isteyin.",
+    advice:
+      "Listede yabancı bir cihaz varsa o cihazdan çıkış yapılmalı ve okuldan yeni bir gizlilik kodu istenmelidir.",
   },
   deletion: {
     title: "Hesabımı sil",
     request: "Silme talebi gönder",
     confirmTitle: "Silme talebi gönderilsin mi?",
-    confirmText: "Şimdi tüm cihazlardan çıkış yapılacak. Talebi yalnızca okulunuz iptal edebilir.",
+    confirmText: "Şimdi tüm cihazlardan çıkış yapılacak. Talebi yalnızca okul iptal edebilir.",
     nowTitle: "Hemen",
-    nowText: "Tüm cihazlardan çıkış yapılır ve okulunuza haber verilir.",
+    nowText: "Tüm cihazlardan çıkış yapılır ve okula haber verilir.",
     pendingTitle: "Talep beklerken",
-    pendingText: "Giriş yapılamaz. Vazgeçerseniz okulunuzdan iptal etmesini isteyin.",
+    pendingText: "Giriş yapılamaz. Vazgeçmek için okula başvurmak yeterlidir.",
     erasedTitle: "{{days}} gün içinde",
     erased: {
       student: "Adın, iletişim bilgilerin ve seninle ilgili tüm kayıtlar kalıcı olarak silinir.",
@@ -122,7 +127,7 @@ export const privacy: typeof english = {
     },
     ai: {
       title: "Yapay zekâya ne gider?",
-      text: "Bir öğretmen öneri istediğinde yapay zekâya yalnızca sayılar ve tek kullanımlık bir anahtar gider. Ad, okul, sınıf, iletişim bilgisi ya da yazılan bir metin asla gitmez. Her öneriye bir insan karar verir.",
+      text: "Bir öğretmen ya da rehber öğretmen öneri istediğinde yapay zekâya yalnızca sayılar ve tek kullanımlık bir anahtar gider. Ad, okul, sınıf, iletişim bilgisi ya da yazılan bir metin asla gitmez. Her öneriye bir insan karar verir.",
     },
     phone: {
       title: "Bu telefonda ne kalır?",

@@ -6,8 +6,7 @@ const DEFAULT_URGENT_HELP =
 export const requests: typeof english = {
   askToMeet: "Rehber öğretmenden görüşme iste",
   askToMeetHint: "Yalnızca rehberlik servisi görür",
-  status: "Durum",
-  statusOfRequests: "Durum: gönderilen talepler",
+  statusOfRequests: "Gönderilen taleplerin durumu",
   refer: "Yönlendir",
   notForEmergencies: "Bu uygulama acil durumlar için değildir",
   forms: {
@@ -35,7 +34,7 @@ export const requests: typeof english = {
     },
   },
   visibility: {
-    student: "Yalnızca sen ve rehberlik servisi görür. Ailen ve öğretmenlerin göremez.",
+    student: "Yalnızca sen ve rehberlik servisi görür. Velilerin ve öğretmenlerin göremez.",
     parent: "Yalnızca siz ve rehberlik servisi görür.",
     teacher: "Yalnızca siz ve rehberlik servisi görür. Öğrenci ve ailesi göremez.",
     counsellor:
@@ -71,7 +70,7 @@ export const requests: typeof english = {
   },
   statusTexts: {
     waiting: "Rehberlik servisine haber verildi.",
-    planned: "Bir rehber öğretmen ilgileniyor.",
+    planned: "Bir rehber öğretmen ilgileniyor ve haber verecek.",
     done: "Rehberlik servisi bu konuyla ilgilendi.",
   },
   fromStudent: "Öğrencinin talebi",

@@ -15,7 +15,7 @@ export const results: typeof english = {
   interests: {
     title: "İlgi alanları",
     ownTitle: "İlgi alanlarım",
-    note: "İlgi alanları yeteneği değil, neyden keyif alındığını gösterir.",
+    note: "İlgi alanları yeteneği değil, nelerden keyif alındığını gösterir.",
   },
   inBetween: "Arada",
   up: "{{points}} arttı",
@@ -29,6 +29,10 @@ export const results: typeof english = {
     "0 ile 100 arasındaki bu puan okulun kendi testlerinden gelir. Rehberlik servisi açıklayabilir.",
   emptyTitle: "Henüz sonuç yok — testler okulun web platformunda yapılır.",
   emptyText: "Okul gönderdiğinde sonuçlar burada görünür.",
-  ownVisibility: "Bunu sen, velilerin, öğretmenlerin ve rehberlik servisi görür.",
-  visibility: "Sonuçları öğrenci, velileri, öğretmenleri ve rehberlik servisi görür.",
+  visibility: {
+    student: "Bunu sen, velilerin, öğretmenlerin ve rehberlik servisi görür.",
+    parent: "Bunu çocuğunuz, velileri, öğretmenleri ve rehberlik servisi görür.",
+    staff: "Bunu öğrenci, velileri, öğretmenleri ve rehberlik servisi görür.",
+  },
+  reportsVisibility: "Kimlerin okuyabildiği her raporun sonunda yazar.",
 };

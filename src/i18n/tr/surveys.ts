@@ -17,6 +17,7 @@ export const surveys: typeof english = {
   hoursLabel: "{{category}}, saat",
   decrement: "{{category}}, yarım saat azalt",
   increment: "{{category}}, yarım saat artır",
+  ownAnswer: "Yanıtınız",
   total: "Toplam",
   bedtimeUse: "Yatma saatinde cihaz kullanıyor",
   submit: "Gönder",
@@ -25,7 +26,7 @@ export const surveys: typeof english = {
   notOpenTitles: { upcoming: "Bu anket henüz açılmadı.", closed: "Bu anket kapandı." },
   notOpenText: "Yanıtlar yalnızca {{openFrom}} ile {{openTo}} arasında verilir ve değiştirilir.",
   parentVisibility: "Yalnızca siz ve rehberlik servisi görür.",
-  staffVisibility: "Her veli yalnızca kendi yanıtını, rehber öğretmenler ise tümünü görür.",
+  staffVisibility: "Her veli yalnızca kendi yanıtını, rehberlik servisi ise tümünü görür.",
   explanation:
     "Bağlı velilere çocuklarının oyun, sosyal medya, video ve ders için günde kaç saat harcadığı ve yatma saatinde cihaz kullanıp kullanmadığı sorulur.",
   fields: { openFrom: "İlk gün", openTo: "Son gün" },

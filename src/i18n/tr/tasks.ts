@@ -22,7 +22,7 @@ export const tasks: typeof english = {
   undo: "Tamamlanmadı olarak işaretle",
   undone: "Açık görevlerine geri taşındı.",
   studentVisibility: "Yalnızca sen ve rehberlik servisi görür.",
-  staffVisibility: "Öğrenci ve okulun rehber öğretmenleri görür.",
+  staffVisibility: "Öğrenci ve rehberlik servisi görür. Veliler ve öğretmenler görmez.",
   fields: {
     kind: "Tür",
     title: "Başlık",

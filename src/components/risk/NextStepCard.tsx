@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import { useMe } from "../../hooks/me.hooks";
 import { IconTile } from "../ui/IconTile";
 import { Row } from "../ui/Row";
+import { RowGroup } from "../ui/RowGroup";
 import { chooseNextStep } from "./next-step";
 import type { CurrentRisk } from "./useCurrentRisk";
 
-export function NextStepRow({ risk }: { risk: CurrentRisk }) {
+export function NextStepCard({ risk }: { risk: CurrentRisk }) {
   const { t } = useTranslation();
   const { kind, indexGain } = chooseNextStep(
     risk.current,
@@ -17,10 +18,12 @@ export function NextStepRow({ risk }: { risk: CurrentRisk }) {
     ? ` ${t(kind === "attendance" ? "risk.attendanceGain" : "risk.gradeGain", { count: indexGain })}`
     : "";
   return (
-    <Row
-      title={t("risk.nextStep")}
-      subtitle={t(`risk.steps.${kind}`) + gainText}
-      leading={<IconTile icon="trending-up" tone="success" />}
-    />
+    <RowGroup>
+      <Row
+        title={t("risk.nextStep")}
+        subtitle={t(`risk.steps.${kind}`) + gainText}
+        leading={<IconTile icon="trending-up" tone="success" />}
+      />
+    </RowGroup>
   );
 }
