@@ -70,6 +70,7 @@ export const alertRecipients = pgTable(
   (table) => [
     primaryKey({ columns: [table.alertId, table.parentId] }),
     index().on(table.parentId),
+    index().on(table.schoolId),
     index().on(table.studentId),
     referenceStudent(table),
     referenceParentLink(table),

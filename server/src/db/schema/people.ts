@@ -95,6 +95,7 @@ export const users = pgTable(
   (table) => [
     unique("users_id_school_id_unique").on(table.id, table.schoolId),
     index().on(table.schoolId, table.role),
+    index().on(table.deletionStatus),
     allowSelect(
       matchAny(
         isCounsellorOf(table.schoolId),
@@ -160,6 +161,7 @@ export const enrolments = pgTable(
   (table) => [
     primaryKey({ columns: [table.classId, table.userId] }),
     index().on(table.userId),
+    index().on(table.schoolId),
     referenceClass(table),
     referenceUser("user_fk", table.userId, table.schoolId),
     allowSelect(

@@ -74,6 +74,7 @@ export const surveyAnswers = pgTable(
       primaryKey({ columns: [table.surveyId, table.parentId] }),
       index().on(table.studentId),
       index().on(table.parentId),
+      index().on(table.schoolId),
       referenceStudent(table),
       referenceParentLink(table),
       check(
