@@ -19,6 +19,41 @@ function forbidImports(files, names, ignores = []) {
   };
 }
 
+/** Chromium and Node have these, so no test would notice that a phone's engine may not. */
+const UNSUPPORTED_IN_HERMES = [
+  ...[
+    "toSorted",
+    "isSubsetOf",
+    "isSupersetOf",
+    "isDisjointFrom",
+    "difference",
+    "symmetricDifference",
+    "toBase64",
+  ].map((property) => ({ property })),
+  ...[
+    "DisplayNames",
+    "DurationFormat",
+    "ListFormat",
+    "Locale",
+    "PluralRules",
+    "RelativeTimeFormat",
+    "Segmenter",
+  ].map((property) => ({ object: "Intl", property })),
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Uint8Array", property: "fromBase64" },
+].map((api) => ({ ...api, message: "Hermes may not implement it." }));
+
+const BROWSER_GLOBALS = [
+  "window",
+  "document",
+  "navigator",
+  "location",
+  "localStorage",
+  "crypto",
+].map((name) => ({ name, message: "It is a browser API. Use React Native's or Expo's." }));
+
 const SERVER_ENTRIES = ["src", "main", "app", "admin"];
 const PRIVILEGED = ["db/connect", "dependencies"];
 
@@ -50,6 +85,13 @@ export default defineConfig(
     },
   },
   { files: ["{app,src,dev/client}/**/*.{ts,tsx}"], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ["index.tsx", "{app,src,contract/src}/**/*.{ts,tsx}"],
+    rules: {
+      "no-restricted-properties": ["error", ...UNSUPPORTED_IN_HERMES],
+      "no-restricted-globals": ["error", ...BROWSER_GLOBALS],
+    },
+  },
   {
     files: ["**/*.js"],
     languageOptions: { globals: globals.node },

@@ -9,12 +9,14 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import type { DevicePorts } from "./device/ports";
 import { FONT_FILES } from "./fonts";
 import { queryClient } from "./offline/query-client";
+import { routeContext } from "./routes";
 import { startApp } from "./session/start-app";
 import { useSessionStore } from "./store/session.store";
 
 void SplashScreen.preventAutoHideAsync();
 
-const routeContext = require.context("../app");
+/** Created once, because rendering ExpoRoot again remounts every screen. */
+const routerElement = <ExpoRoot context={routeContext} />;
 
 interface Props {
   ports: DevicePorts;
@@ -35,9 +37,7 @@ export function WaymarkApp({ ports, apiUrl }: Props) {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <ExpoRoot context={routeContext} />
-        </QueryClientProvider>
+        <QueryClientProvider client={queryClient}>{routerElement}</QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

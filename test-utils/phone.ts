@@ -33,7 +33,7 @@ const buildResultsRead = (studentId) =>
 /** Storage tasks run in order, so an empty one finishes after all that were queued. */
 const flushStorage = () => removeRead("unused");
 
-function createPorts(secrets) {
+export function createPorts(secrets) {
   return {
     secretStore: {
       getSecret: jest.fn(async (name) => secrets.get(name) ?? null),
@@ -65,6 +65,8 @@ export function setUpPhone() {
         timeout: 10_000,
       });
     },
+    /** Unmounts the app while its process and memory live on. */
+    destroyActivity: () => stopApp(),
     advanceTime(durationMs) {
       const time = Date.now() + durationMs;
       jest.spyOn(Date, "now").mockReturnValue(time);

@@ -33,8 +33,18 @@ test.each([
 ])("hardware %p and enrolment %p mean %s", async (hasHardware, isEnrolled, expected) => {
   LocalAuthentication.hasHardwareAsync.mockResolvedValue(hasHardware);
   LocalAuthentication.isEnrolledAsync.mockResolvedValue(isEnrolled);
+  LocalAuthentication.supportedAuthenticationTypesAsync.mockResolvedValue([]);
 
   expect(await expoPorts.biometrics.getAvailability()).toBe(expected);
+});
+
+test("a refused Face ID permission is told apart from missing hardware", async () => {
+  LocalAuthentication.hasHardwareAsync.mockResolvedValue(false);
+  LocalAuthentication.supportedAuthenticationTypesAsync.mockResolvedValue([
+    LocalAuthentication.AuthenticationType.FACIAL_RECOGNITION,
+  ]);
+
+  expect(await expoPorts.biometrics.getAvailability()).toBe("denied");
 });
 
 test.each([
@@ -73,6 +83,16 @@ test.each([
   await expoPorts.hideFromAppSwitcher();
 
   expect(expectedCall).toHaveBeenCalledTimes(1);
+});
+
+test("each Android activity asks for a secure window under a new key", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+
+  await expoPorts.hideFromAppSwitcher();
+  await expoPorts.hideFromAppSwitcher();
+
+  const [[firstKey], [secondKey]] = ScreenCapture.preventScreenCaptureAsync.mock.calls.slice(-2);
+  expect(secondKey).not.toBe(firstKey);
 });
 
 test("the share sheet receives the decoded file", async () => {

@@ -4,7 +4,11 @@ import type { Biometrics } from "./ports";
 
 export const expoBiometrics: Biometrics = {
   async getAvailability() {
-    if (!(await LocalAuthentication.hasHardwareAsync())) return "noHardware";
+    if (!(await LocalAuthentication.hasHardwareAsync())) {
+      // iOS also reports no hardware once Face ID is refused, but still names the sensor.
+      const sensorTypes = await LocalAuthentication.supportedAuthenticationTypesAsync();
+      return sensorTypes.length > 0 ? "denied" : "noHardware";
+    }
     return (await LocalAuthentication.isEnrolledAsync()) ? "available" : "notEnrolled";
   },
 

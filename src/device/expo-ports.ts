@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { modelName } from "expo-device";
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from "expo-screen-capture";
 import { Platform } from "react-native";
@@ -15,9 +16,10 @@ export const expoPorts: DevicePorts = {
   shareFile,
   deleteSharedFiles,
   // Android blanks the app switcher's preview only for a window that forbids screen capture.
+  // A recreated activity has a new window, and the library ignores a key that it has already seen.
   hideFromAppSwitcher: () =>
     Platform.OS === "ios"
       ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : preventScreenCaptureAsync(),
+      : preventScreenCaptureAsync(randomUUID()),
   deviceName: modelName ?? undefined,
 };

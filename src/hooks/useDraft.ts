@@ -1,35 +1,66 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import type { FieldValues, Path, PathValue, UseFormReturn } from "react-hook-form";
 
 import { i18n } from "../i18n/i18n";
 import { loadDraft, removeDraft, saveDraft } from "../offline/drafts";
 import { showToast } from "../store/toast.store";
 
-/** Keeps a form's unsaved values encrypted on the phone. Returns the function that discards them. */
+interface Draft<Values> {
+  values: Values;
+  /** The version of the record that `values` were edited from. A new record has none. */
+  version: number | undefined;
+}
+
+/** Keeps a form's unsaved values encrypted on the phone, and restores them when it opens again. */
 export function useDraft<Values extends FieldValues>(
   { subscribe, setValue }: Pick<UseFormReturn<Values>, "subscribe" | "setValue">,
   draftKey: string | undefined,
-): () => void {
+  version: number | undefined,
+) {
+  const [restoredVersion, setRestoredVersion] = useState<number>();
+  const getVersion = useEffectEvent(() => version);
+
   useEffect(() => {
     if (!draftKey) return;
     let isMounted = true;
     let hasBeenEdited = false;
+    let draftVersion: number | undefined;
+    let draftJson: string | undefined;
 
-    void loadDraft<Values>(draftKey).then((draft) => {
+    const restoreDraft = (draft: Draft<Values> | undefined) => {
       if (!draft || !isMounted || hasBeenEdited) return;
-      for (const [name, value] of Object.entries(draft)) {
+      draftVersion = draft.version;
+      setRestoredVersion(draft.version);
+      for (const [name, value] of Object.entries(draft.values)) {
         setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, {
           shouldDirty: true,
         });
       }
       showToast(i18n.t("form.draftRestored"));
-    });
+    };
 
+    const updateDraft = (values: Values) => {
+      hasBeenEdited = true;
+      // A blur also reports the values. On a phone it follows the save, which discards the draft.
+      if (JSON.stringify(values) === draftJson) return;
+      draftJson = JSON.stringify(values);
+      draftVersion ??= getVersion();
+      void saveDraft(draftKey, { values, version: draftVersion });
+    };
+
+    const clearDraft = () => {
+      draftJson = undefined;
+      draftVersion = undefined;
+      setRestoredVersion(undefined);
+      void removeDraft(draftKey);
+    };
+
+    void loadDraft<Draft<Values>>(draftKey).then(restoreDraft);
     const unsubscribe = subscribe({
       formState: { values: true, isDirty: true },
       callback: ({ values, isDirty }) => {
-        hasBeenEdited ||= isDirty === true;
-        if (hasBeenEdited) void (isDirty ? saveDraft(draftKey, values) : removeDraft(draftKey));
+        if (isDirty) updateDraft(values);
+        else if (hasBeenEdited) clearDraft();
       },
     });
     return () => {
@@ -38,7 +69,11 @@ export function useDraft<Values extends FieldValues>(
     };
   }, [draftKey, setValue, subscribe]);
 
-  return () => {
-    if (draftKey) void removeDraft(draftKey);
+  return {
+    /** The record has changed since the restored draft was written. */
+    isDraftOutdated: restoredVersion !== undefined && restoredVersion !== version,
+    discardDraft: () => {
+      if (draftKey) void removeDraft(draftKey);
+    },
   };
 }

@@ -5,7 +5,7 @@ import { useIsFocused } from "expo-router";
 
 import type { ApiError } from "../api/api-error";
 import type { ApiCall } from "../api/client";
-import { probeNetwork } from "../offline/network";
+import { probeNetwork, waitForRefetch } from "../offline/network";
 import { isReadExpired, queryClient } from "../offline/query-client";
 import { buildPagedReadOptions, buildReadOptions } from "./read-options";
 
@@ -21,7 +21,7 @@ export interface Read<Data> {
 /** Refetches the focused screen and the tab badges. */
 function refreshData(): Promise<void> {
   probeNetwork();
-  return queryClient.refetchQueries({ type: "active" });
+  return waitForRefetch(queryClient.refetchQueries({ type: "active" }));
 }
 
 export function toRead<Data>({

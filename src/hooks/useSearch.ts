@@ -1,26 +1,13 @@
-import Fuse from "fuse.js";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
+
+import { createSearch } from "../utils/search";
 
 /** The items that match `searchText`, best first, or all of them. `keys` must be a constant. */
 export function useSearch<Item>(
   items: Item[] | undefined,
-  keys: (keyof Item & string)[],
+  keys: (keyof Item)[],
   searchText: string,
 ): Item[] {
-  const pattern = useDeferredValue(searchText.trim());
-  const index = useMemo(
-    // `ignoreDiacritics` lets "isil" find "Işıl".
-    () =>
-      new Fuse(items ?? [], {
-        keys,
-        threshold: 0.25,
-        ignoreLocation: true,
-        ignoreDiacritics: true,
-      }),
-    [items, keys],
-  );
-  return useMemo(
-    () => (pattern ? index.search(pattern).map((match) => match.item) : (items ?? [])),
-    [index, items, pattern],
-  );
+  const searchItems = useMemo(() => createSearch(items ?? [], keys), [items, keys]);
+  return useMemo(() => searchItems(searchText), [searchItems, searchText]);
 }

@@ -3,6 +3,7 @@ import { useRef } from "react";
 
 import { ApiError } from "../api/api-error";
 import { i18n } from "../i18n/i18n";
+import { waitForRefetch } from "../offline/network";
 import { queryClient } from "../offline/query-client";
 import { askConfirmation, type Confirmation } from "../store/confirmation.store";
 import { dismissToast, showToast } from "../store/toast.store";
@@ -50,9 +51,12 @@ export function useWrite<Input, Result>(
   const { mutateAsync, isPending, error } = useMutation({
     mutationFn: (input: Input) => call(input),
     onSuccess: () =>
-      queryClient.invalidateQueries({ refetchType: refetchScreen ? "active" : "none" }),
+      waitForRefetch(
+        queryClient.invalidateQueries({ refetchType: refetchScreen ? "active" : "none" }),
+      ),
     // A conflict means that the screen shows outdated data.
-    onError: ({ status }) => (status === 409 ? queryClient.invalidateQueries() : undefined),
+    onError: ({ status }) =>
+      status === 409 ? waitForRefetch(queryClient.invalidateQueries()) : undefined,
   });
 
   async function sendRequest(input: Input, options: WriteOptions<Result> = {}): Promise<void> {

@@ -19,6 +19,20 @@ export function watchNetwork(apiUrl: string): () => void {
   });
 }
 
+/** A refetch pauses when the connection drops, so this also resolves once the app is offline. */
+export function waitForRefetch(refetch: Promise<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    const stopWaiting = () => {
+      unsubscribe();
+      resolve();
+    };
+    const unsubscribe = onlineManager.subscribe((isOnline) => {
+      if (!isOnline) stopWaiting();
+    });
+    void refetch.finally(stopWaiting);
+  });
+}
+
 export function probeNetwork(): void {
   void NetInfo.refresh();
 }

@@ -26,7 +26,7 @@ export function lockAfterBackground(backgroundDurationMs: number): void {
 /** A failed prompt leads to sign-in. The saved session stays locked, so it can be tried again. */
 export async function unlockSession(): Promise<void> {
   if ((await promptBiometrics()) === "success") await openSavedSession();
-  else closeSession("signedOut");
+  else if (useSessionStore.getState().status === "locked") closeSession("signedOut");
 }
 
 /** Turning it on needs a successful prompt, which proves that unlocking will work. */

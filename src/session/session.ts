@@ -6,6 +6,7 @@ import { wipeDrafts } from "../offline/drafts";
 import { queryClient } from "../offline/query-client";
 import { restoreQueries } from "../offline/query-persistence";
 import { wipeReads } from "../offline/read-cache";
+import { useChildStore } from "../store/child.store";
 import { answerConfirmation } from "../store/confirmation.store";
 import { savePreferences, usePreferencesStore } from "../store/preferences.store";
 import { type SignedOutNotice, useSessionStore } from "../store/session.store";
@@ -19,11 +20,12 @@ function isSessionExpired({ expiresAt }: Session): boolean {
 
 /** Removes the token and every read from memory. Stored data is untouched. */
 export function closeSession(
-  status: "signedOut" | "locked",
+  status: "starting" | "signedOut" | "locked",
   notice: SignedOutNotice | null = null,
 ): void {
   useSessionStore.setState({ status, notice, session: null, isBiometricOfferOpen: false });
   queryClient.clear();
+  useChildStore.setState(useChildStore.getInitialState());
   answerConfirmation(false);
   dismissToast();
 }

@@ -9,7 +9,7 @@ import { persistQueries } from "../offline/query-persistence";
 import { loadPreferences, usePreferencesStore } from "../store/preferences.store";
 import { useSessionStore } from "../store/session.store";
 import { lockAfterBackground } from "./biometric-lock";
-import { checkSessionExpiry, expireSession, restoreSession } from "./session";
+import { checkSessionExpiry, closeSession, expireSession, restoreSession } from "./session";
 
 const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 
@@ -52,5 +52,7 @@ export function startApp(ports: DevicePorts, apiUrl: string): () => void {
   return () => {
     clearInterval(expiryTimer);
     for (const unsubscribe of unsubscribers) unsubscribe();
+    // Android keeps the process after it destroys the activity. The next one must start locked.
+    closeSession("starting");
   };
 }

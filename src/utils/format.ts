@@ -13,7 +13,7 @@ const DATE_PATTERNS = {
   short: "d MMM",
   medium: "d MMM yyyy",
   long: "d MMMM yyyy",
-  weekday: "EEEE d MMMM",
+  weekday: { en: "EEEE d MMMM", tr: "d MMMM EEEE" },
   month: "LLLL yyyy",
   time: "HH:mm",
   dateTime: "d MMM yyyy, HH:mm",
@@ -29,7 +29,11 @@ export function formatDate(
   value: DateValue,
   pattern: keyof typeof DATE_PATTERNS = "medium",
 ): string {
-  return format(toLocalDate(value), DATE_PATTERNS[pattern], { locale: DATE_LOCALES[getLocale()] });
+  const locale = getLocale();
+  const tokens = DATE_PATTERNS[pattern];
+  return format(toLocalDate(value), typeof tokens === "string" ? tokens : tokens[locale], {
+    locale: DATE_LOCALES[locale],
+  });
 }
 
 /** "today", "yesterday", "tomorrow" or a short date. */
@@ -72,6 +76,13 @@ export function toUpperCase(text: string): string {
 
 export function capitaliseText(text: string): string {
   return toUpperCase(text.slice(0, 1)) + text.slice(1);
+}
+
+const WORD_JOINER = "\u2060";
+
+/** Keeps a class name such as "10-B" on one line. For display only. */
+export function preventClassNameBreaks(text: string): string {
+  return text.replace(/\d-(?=[A-ZÇİÖŞÜ])/g, `$&${WORD_JOINER}`);
 }
 
 /** Joins the parts that are present, as in "Defne Aydın · 10-B". */

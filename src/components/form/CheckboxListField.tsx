@@ -16,7 +16,10 @@ export function CheckboxListField<Values extends FieldValues, Output>({
   options,
   ...frame
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const checkedValues: string[] = field.value;
   const toggleValue = (value: string) =>
     field.onChange(
@@ -25,7 +28,7 @@ export function CheckboxListField<Values extends FieldValues, Output>({
         : [...checkedValues, value],
     );
   return (
-    <FieldFrame {...frame} errorMessage={fieldState.error?.message}>
+    <FieldFrame ref={ref} {...frame} errorMessage={fieldState.error?.message}>
       <RowGroup role="group" aria-label={frame.label}>
         {options.map(({ value, label, description }) => (
           <OptionRow

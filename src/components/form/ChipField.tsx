@@ -16,9 +16,12 @@ export function ChipField<Values extends FieldValues, Output>({
   isOptional,
   ...frame
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <FieldFrame {...frame} errorMessage={fieldState.error?.message}>
+    <FieldFrame ref={ref} {...frame} errorMessage={fieldState.error?.message}>
       <ChipGroup
         label={frame.label}
         options={options}

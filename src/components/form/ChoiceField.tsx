@@ -21,9 +21,12 @@ export function ChoiceField<Values extends FieldValues, Output>({
   options,
   ...frame
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <FieldFrame {...frame} errorMessage={fieldState.error?.message}>
+    <FieldFrame ref={ref} {...frame} errorMessage={fieldState.error?.message}>
       <View role="radiogroup" aria-label={frame.label}>
         <WrapRow minChildWidth={120}>
           {options.map(({ value, label, icon }) => {

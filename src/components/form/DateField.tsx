@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import { formatDate } from "../../utils/format";
 import { IconButton } from "../ui/IconButton";
@@ -25,18 +26,24 @@ export function DateField<Values extends FieldValues, Output>({
   ...limits
 }: Props<Values, Output>) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const date: string | undefined = field.value || undefined;
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <InputButton
         icon="calendar-outline"
         label={label}
         value={date && formatDate(date, "long")}
         placeholder={t("form.chooseDate")}
         isInvalid={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
         trailingControl={
           isOptional && date ? (
             <IconButton

@@ -1,9 +1,9 @@
 import { useNavigationContainerRef } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useDraft } from "../../hooks/useDraft";
 import type { Write } from "../../hooks/useWrite";
@@ -12,8 +12,9 @@ import { spacing } from "../../theme";
 import { goBack } from "../../utils/navigation";
 import { Button } from "../ui/Button";
 import type { HeaderProps } from "../ui/Header";
+import { Notice } from "../ui/Notice";
 import { Screen } from "../ui/Screen";
-import { ScrollBody } from "../ui/ScrollBody";
+import { FormBody } from "./FormBody";
 
 interface Props<Values extends FieldValues, Output, Input, Result> extends HeaderProps {
   form: UseFormReturn<Values, unknown, Output>;
@@ -24,6 +25,8 @@ interface Props<Values extends FieldValues, Output, Input, Result> extends Heade
   confirmation?: Confirmation;
   /** Identifies the record being written. With it, unsaved values survive a restart. */
   draftKey?: string;
+  /** From `useBaseVersion`. A restored draft of an older version then asks before it is saved. */
+  version?: number;
   /** Navigates away. The default goes back. */
   onSaved?: (result: Result) => void;
   children: ReactNode;
@@ -44,6 +47,7 @@ export function FormScreen<Values extends FieldValues, Output, Input, Result>(
     successMessage,
     confirmation,
     draftKey,
+    version,
     onSaved = goBack,
     children,
     ...header
@@ -52,7 +56,8 @@ export function FormScreen<Values extends FieldValues, Output, Input, Result>(
   // The screen's own navigator would drop an action that is aimed at one of its parents.
   const navigation = useNavigationContainerRef();
   const { isDirty } = useFormState({ control: form.control });
-  const discardDraft = useDraft(form, draftKey);
+  const { isDraftOutdated, discardDraft } = useDraft(form, draftKey, version);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   // `isDirty` changes only on the next render, after a save or a reset has already navigated.
   const hasUnsavedChanges = useRef(false);
@@ -67,6 +72,7 @@ export function FormScreen<Values extends FieldValues, Output, Input, Result>(
 
   async function confirmLeaving(): Promise<boolean> {
     if (!hasUnsavedChanges.current) return true;
+    Keyboard.dismiss();
     const isConfirmed = await askConfirmation({
       title: t("form.discardTitle"),
       message: t("form.discardText"),
@@ -88,18 +94,29 @@ export function FormScreen<Values extends FieldValues, Output, Input, Result>(
     onSaved(result);
   }
 
-  const submitForm = () =>
-    form.handleSubmit((values) =>
-      write.sendRequest(buildRequest(values), {
-        confirmation,
-        successMessage,
-        onSuccess: handleSaved,
-      }),
-    )();
+  const outdatedDraftWarning: Confirmation = {
+    title: t("form.outdatedDraftTitle"),
+    message: t("form.outdatedDraftText"),
+    confirmLabel: t("form.replace"),
+    isDestructive: true,
+  };
+
+  function saveValues(values: Output): Promise<void> {
+    Keyboard.dismiss();
+    return write.sendRequest(buildRequest(values), {
+      confirmation: confirmation ?? (isDraftOutdated ? outdatedDraftWarning : undefined),
+      successMessage,
+      onSuccess: handleSaved,
+    });
+  }
+
+  const submitForm = () => form.handleSubmit(saveValues)();
 
   return (
     <Screen
       {...header}
+      hasKeyboardAwareBody
+      onFooterHeightChange={setFooterHeight}
       footer={
         <View style={styles.buttons}>
           <Button
@@ -112,7 +129,16 @@ export function FormScreen<Values extends FieldValues, Output, Input, Result>(
         </View>
       }
     >
-      <ScrollBody>{children}</ScrollBody>
+      <FormBody footerHeight={footerHeight}>
+        {isDraftOutdated && (
+          <Notice
+            tone="warning"
+            title={outdatedDraftWarning.title}
+            text={outdatedDraftWarning.message}
+          />
+        )}
+        {children}
+      </FormBody>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { spacing, type Tone, tones } from "../../theme";
+import { announceText } from "../../utils/announce";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
@@ -18,9 +19,8 @@ export function Notice({ tone, title, text, icon = "alert-circle", children }: P
   const { color, tint } = tones[tone];
   const isAlert = tone === "danger";
 
-  // Phones do not read out a view just because its role is "alert".
   useEffect(() => {
-    if (isAlert) AccessibilityInfo.announceForAccessibility(title);
+    if (isAlert) announceText(title);
   }, [isAlert, title]);
 
   return (

@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../theme";
+import { preventClassNameBreaks } from "../../utils/format";
 import { AppText } from "./AppText";
 import { Pill, type PillProps } from "./Pill";
 
 /** Below this width, scaled with the text size, the pill moves under the text. */
-const MIN_TEXT_WIDTH = 110;
+const MIN_TEXT_WIDTH = 140;
 
 export interface RowContentProps {
   title: string;
@@ -37,9 +38,11 @@ export function RowContent({
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="strong" numberOfLines={titleLineCount}>
-            {title}
+            {preventClassNameBreaks(title)}
           </AppText>
-          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+          {subtitle ? (
+            <AppText variant="caption">{preventClassNameBreaks(subtitle)}</AppText>
+          ) : null}
         </View>
         {pill && <Pill {...pill} />}
       </View>

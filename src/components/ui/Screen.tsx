@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Read } from "../../hooks/useRead";
@@ -19,11 +19,23 @@ export interface ScreenProps extends HeaderProps {
 
 interface Props extends ScreenProps {
   read?: Read<unknown>;
+  /** The body then makes room for the keyboard itself, and only the footer moves above it. */
+  hasKeyboardAwareBody?: boolean;
+  /** Reports the height of the footer and the toast together. */
+  onFooterHeightChange?: (height: number) => void;
   children: ReactNode;
 }
 
 /** The frame of every screen. Most use it through `ReadScreen`, `ListScreen` or `FormScreen`. */
-export function Screen({ subheader, footer, read, children, ...header }: Props) {
+export function Screen({
+  subheader,
+  footer,
+  read,
+  hasKeyboardAwareBody = false,
+  onFooterHeightChange,
+  children,
+  ...header
+}: Props) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
@@ -31,18 +43,27 @@ export function Screen({ subheader, footer, read, children, ...header }: Props) 
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      enabled={!hasKeyboardAwareBody}
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
       <Header {...header} />
-      {subheader}
-      <ConnectionBanner read={read} />
       <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-        {children}
-      </View>
-      <ToastBar />
-      <View style={[Boolean(footer) && styles.footer, { paddingBottom: bottomInset }]}>
-        {footer ? <View style={styles.footerContent}>{footer}</View> : null}
+        {subheader}
+        <ConnectionBanner read={read} />
+        <View style={styles.body}>{children}</View>
+        <KeyboardStickyView
+          enabled={hasKeyboardAwareBody}
+          offset={{ opened: bottomInset }}
+          onLayout={({ nativeEvent }) =>
+            onFooterHeightChange?.(nativeEvent.layout.height - bottomInset)
+          }
+        >
+          <ToastBar />
+          <View style={[Boolean(footer) && styles.footer, { paddingBottom: bottomInset }]}>
+            {footer ? <View style={styles.footerContent}>{footer}</View> : null}
+          </View>
+        </KeyboardStickyView>
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,3 @@
-import type { Ref } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
 
 import { contentColumn, spacing } from "../../theme";
@@ -15,7 +14,7 @@ export const SCROLL_PROPS = {
   tabIndex: 0,
 } satisfies ScrollViewProps;
 
-export function ScrollBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+export function ScrollBody(props: ScrollViewProps) {
   return (
     <ScrollView
       {...SCROLL_PROPS}

@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "./IconButton";
@@ -12,23 +13,32 @@ interface Props {
   autoFocus?: boolean;
 }
 
-export function SearchBox(props: Props) {
+/** Shows each letter at once. The screen's results follow in a render that typing can interrupt. */
+export function SearchBox({ value, onChangeText, ...props }: Props) {
   const { t } = useTranslation();
+  const [typedText, setTypedText] = useOptimistic(value);
+  const changeText = (text: string) =>
+    startTransition(() => {
+      setTypedText(text);
+      onChangeText(text);
+    });
   return (
     <TextBox
       isCompact
       icon="search-outline"
+      value={typedText}
+      onChangeText={changeText}
       placeholder={props.label}
       autoCorrect={false}
       autoCapitalize="none"
       returnKeyType="search"
       maxLength={MAX_SEARCH_LENGTH}
       trailingControl={
-        props.value !== "" && (
+        typedText !== "" && (
           <IconButton
             icon="close-circle"
             label={t("common.clearSearch")}
-            onPress={() => props.onChangeText("")}
+            onPress={() => changeText("")}
           />
         )
       }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../../theme";
 import { AppText } from "./AppText";
@@ -14,41 +14,39 @@ interface Props<Value> {
 /** The tabs under a header. Pass it as a screen's `subheader`. */
 export function SegmentTabs<Value extends string>({ options, value, onChange }: Props<Value>) {
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        role="tablist"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
-      >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              label={option.label}
-              onPress={() => onChange(option.value)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
+    <View role="tablist" style={styles.bar}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            label={option.label}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <AppText
+              variant={isSelected ? "label" : "chip"}
+              color={isSelected ? colors.primary : colors.mutedText}
             >
-              <AppText
-                variant={isSelected ? "label" : "chip"}
-                color={isSelected ? colors.primary : colors.mutedText}
-              >
-                {option.label}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.outline },
-  tabs: { flexGrow: 1 },
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
   tab: {
     flexGrow: 1,
     alignItems: "center",

@@ -4,6 +4,7 @@ import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsAppActive } from "../../hooks/useIsAppActive";
 import { colors, contentColumn, radii, spacing } from "../../theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -21,6 +22,8 @@ interface Props {
 export function Sheet({ title, onClose, isFullHeight, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // iOS blurs the app switcher's preview of the screen, but not of a modal above it.
+  const isAppActive = useIsAppActive();
   return (
     // Not animated: iOS cannot present a second modal while the first is still animating out.
     <Modal
@@ -36,9 +39,12 @@ export function Sheet({ title, onClose, isFullHeight, children }: Props) {
         style={[styles.backdrop, { paddingTop: insets.top + spacing.large }]}
       >
         <View
+          collapsable={false}
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             isFullHeight && styles.fullHeight,
+            !isAppActive && styles.hidden,
             { paddingBottom: insets.bottom },
           ]}
         >
@@ -70,6 +76,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   fullHeight: { flex: 1 },
+  hidden: { opacity: 0 },
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -19,7 +19,7 @@ export function ToastBar() {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(dismissToast, DURATIONS_MS[toast.tone]);
+    const timer = setTimeout(dismissToast, toast.shownAt + DURATIONS_MS[toast.tone] - Date.now());
     return () => {
       clearTimeout(timer);
       // A confirmation follows the user to the next screen. An error belongs to this one.

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -30,7 +31,8 @@ export function Touchable({
   const isUnavailable = Boolean(disabled || write?.isOffline);
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+      role={role === "tab" && Platform.OS === "ios" ? "button" : role}
       aria-label={label}
       aria-busy={write?.isPending}
       disabled={isUnavailable || write?.isPending}

@@ -1,0 +1,2 @@
+/** Metro resolves this call when it bundles, so Jest replaces this module. */
+export const routeContext = require.context("../app");
