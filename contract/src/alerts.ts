@@ -58,6 +58,13 @@ export const addressedAlertSchema = alertContentSchema.extend({
 });
 export type AddressedAlert = z.infer<typeof addressedAlertSchema>;
 
+const newAlertSchema = addressedAlertSchema.extend({
+  ...createFields,
+  studentId: idSchema,
+  caseId: idSchema.nullish(),
+});
+export type NewAlert = z.infer<typeof newAlertSchema>;
+
 const alertChangesSchema = alertContentSchema.extend(batchEditFields).partial();
 export type AlertChanges = z.infer<typeof alertChangesSchema>;
 
@@ -92,11 +99,7 @@ export const alertEndpoints = defineEndpoints({
     path: "/alerts",
     summary: "Send an alert to a student's parents",
     access: ["counsellor"],
-    body: addressedAlertSchema.extend({
-      ...createFields,
-      studentId: idSchema,
-      caseId: idSchema.nullish(),
-    }),
+    body: newAlertSchema,
     response: alertSchema,
     status: 201,
   },

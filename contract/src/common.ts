@@ -14,7 +14,8 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 5_000;
 export const MAX_DOCUMENT_LENGTH = 50_000;
 
-export const idSchema = z.uuid();
+/** In lower case, as PostgreSQL returns it, so that ids can be compared as strings. */
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** A calendar date, `YYYY-MM-DD`. It has no time zone and is never converted to one. */

@@ -101,6 +101,8 @@ const planSchema = planSummarySchema.extend({
   interventions: z.array(interventionSchema),
   startedOn: dateSchema,
   version: z.int(),
+  /** True for the author, and for a counsellor once the author has lost access to the student. */
+  canReview: z.boolean(),
   progress: planProgressSchema,
   /** Newest first. */
   reviews: z.array(planReviewSchema),
@@ -164,7 +166,7 @@ export const planEndpoints = defineEndpoints({
   reviewPlan: {
     method: "post",
     path: "/plans/:id/reviews",
-    summary: "Record a review of one's own plan, and set the next date or end the plan",
+    summary: "Record a review, and set the next date or end the plan",
     access: STAFF_ROLES,
     params: idParamsSchema,
     body: newReviewSchema,

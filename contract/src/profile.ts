@@ -13,6 +13,8 @@ import { riskSnapshotSchema } from "./risk";
 import { studentSchema } from "./students";
 
 const profileSchema = studentSchema.extend({
+  /** Equal to `id`. */
+  userId: idSchema,
   classId: idSchema.nullable(),
   gradeLevel: z.int().nullable(),
   birthYear: z.int().nullable(),

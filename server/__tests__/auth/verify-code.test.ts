@@ -71,6 +71,12 @@ test("a lock refuses both calls and reports the time left", async () => {
   expect(await requestCode()).toMatchObject(expected);
 });
 
+test("a lock is reported even for a channel with no contact", async () => {
+  await collectStatuses(5, () => submitOtp("000000", CAST.classmate));
+
+  await requestCode(CAST.classmate, "sms").expect(423);
+});
+
 test("a lock ends after 15 minutes", async () => {
   await collectStatuses(5, submitWrongOtp);
   server.clock.advanceTime({ minutes: 15 });

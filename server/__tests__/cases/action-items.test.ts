@@ -110,3 +110,13 @@ test("a teacher who leaves the class loses the item", async () => {
   expect(await listTeacherItems()).toEqual([]);
   await teacher.patch(itemPath).send({ done: true }).expect(403);
 });
+
+test("a counsellor who becomes a teacher can only tick the item that they wrote", async () => {
+  const teacherId = server.ids.teacher;
+  const { id } = await insertActionItem(server, studentCase, {
+    authorId: teacherId,
+    assigneeId: teacherId,
+  });
+
+  await teacher.patch(`/action-items/${id}`).send({ text: "Changed" }).expect(403);
+});

@@ -1,10 +1,11 @@
 import { MAX_DOCUMENT_LENGTH } from "@waymark/contract/common";
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
-import { parentLinks } from "../../src/db/schema/people";
+import { users } from "../../src/db/schema/people";
 import { reports } from "../../src/db/schema/reports";
 import { db } from "../../src/db/scope";
 import { closeCase, insertCase, insertCaseReport } from "../support/case-fixtures";
+import { blockParentLink } from "../support/family-fixtures";
 import { insertImportedReport } from "../support/fixtures";
 import { setUpTestServer } from "../support/test-server";
 
@@ -115,10 +116,7 @@ describe("a final report", () => {
   test("is hidden from a recipient whose link is then blocked", async () => {
     await shareWith("parent", "secondParent");
 
-    await server.ownerDb
-      .update(parentLinks)
-      .set({ blocked: true })
-      .where(eq(parentLinks.parentId, server.ids.parent));
+    await blockParentLink(server, "parent");
 
     expect(await listReaders()).toEqual(["secondParent"]);
   });
@@ -129,6 +127,12 @@ describe("a final report", () => {
       await shareWith(castKey).expect(403);
     },
   );
+
+  test("cannot be shared with a parent who has left", async () => {
+    await server.updateRow(users, server.ids.parent, { active: false });
+
+    await shareWith("parent").expect(403);
+  });
 
   test("has a PDF only for those who may read it", async () => {
     await shareWith("parent");

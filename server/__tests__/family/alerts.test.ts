@@ -142,3 +142,28 @@ test("plain SQL as a parent cannot withdraw an acknowledgement", async () => {
 
   expect((await getAlert("counsellor", alert)).acknowledgedAt).toBe(START_TIME);
 });
+
+describe("a retry of a sent alert", () => {
+  let id;
+
+  beforeEach(async () => {
+    id = (await sendAlert().expect(201)).body.id;
+  });
+
+  test.each([{ text: "Read weekly." }, { kind: "warning" }])(
+    "with %j answers 409",
+    async (changes) => {
+      await sendAlert({ id, ...changes }).expect(409);
+    },
+  );
+
+  test("with fewer recipients answers 409", async () => {
+    await sendAlert({ id, recipientIds: [server.ids.parent] }).expect(409);
+  });
+
+  test("does not show its new text to a parent whom it leaves out", async () => {
+    await sendAlert({ id, text: "For one parent only.", recipientIds: [server.ids.parent] });
+
+    expect((await getAlert("secondParent", { id })).text).toBe("Read daily.");
+  });
+});

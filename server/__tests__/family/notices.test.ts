@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { CAST } from "../../../dev/demo/cast";
 import { enrolments, users } from "../../src/db/schema/people";
-import { sendAlerts } from "../../src/features/alerts/alerts.service";
+import { sendAlert } from "../../src/features/alerts/alerts.service";
 import { blockParentLink, insertAlert } from "../support/family-fixtures";
 import { setUpTestServer } from "../support/test-server";
 
@@ -78,7 +78,7 @@ test("a warning to a class sends one notice to a parent of two of its students",
 
 test("a notice is rolled back with its alert", async () => {
   const attempt = server.runAs("counsellor", async (actor) => {
-    await sendAlerts(actor, [{ studentId: server.ids.student }], WARNING, server.clock.getTime());
+    await sendAlert(actor, { ...WARNING, studentId: server.ids.student }, server.clock.getTime());
     throw new Error("failure after the send");
   });
   await expect(attempt).rejects.toThrow("failure after the send");

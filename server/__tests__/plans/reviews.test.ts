@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+import { eq } from "drizzle-orm";
+
+import { enrolments, users } from "../../src/db/schema/people";
 import { listDuePlans } from "../../src/features/plans/plan-lists.queries";
 import { insertSnapshot } from "../support/fixtures";
 import { insertPlan } from "../support/plan-fixtures";
@@ -15,7 +18,8 @@ beforeEach(async () => {
   });
 });
 
-const getPlan = async () => (await server.createClientAs("teacher").get(`/plans/${plan.id}`)).body;
+const getPlan = async (castKey = "teacher") =>
+  (await server.createClientAs(castKey).get(`/plans/${plan.id}`)).body;
 
 const postReview = (values = {}, castKey = "teacher") =>
   server
@@ -68,6 +72,63 @@ test("a review that is sent twice is stored once", async () => {
   await Promise.all([postReview({ id }).expect(201), postReview({ id }).expect(201)]);
 
   expect((await getPlan()).reviews).toHaveLength(1);
+});
+
+test("a retry of a review stores its corrected next date", async () => {
+  const id = randomUUID();
+  await postReview({ id });
+  await postReview({ id });
+
+  await postReview({ id, nextReviewDate: "2027-03-01" }).expect(201);
+
+  expect((await getPlan()).reviewDate).toBe("2027-03-01");
+});
+
+test("a late retry of an earlier review does not restart an ended plan", async () => {
+  const id = randomUUID();
+  await postReview({ id });
+  await postReview({ outcome: "met", nextReviewDate: null });
+
+  await postReview({ id }).expect(409);
+
+  expect((await getPlan()).status).toBe("ended");
+});
+
+describe.each([
+  ["has left", () => server.updateRow(users, server.ids.teacher, { active: false })],
+  [
+    "no longer teaches the student",
+    () => server.ownerDb.delete(enrolments).where(eq(enrolments.userId, server.ids.teacher)),
+  ],
+])("when the author %s", (_, removeAuthor) => {
+  beforeEach(async () => {
+    await removeAuthor();
+  });
+
+  test("a counsellor is offered the review", async () => {
+    expect((await getPlan("counsellor")).canReview).toBe(true);
+  });
+
+  test("a counsellor's review takes the plan over", async () => {
+    await postReview({ nextReviewDate: null }, "counsellor").expect(201);
+
+    expect(await getPlan("counsellor")).toMatchObject({
+      status: "ended",
+      authorId: server.ids.counsellor,
+    });
+  });
+
+  test("another teacher cannot review it", async () => {
+    await postReview({}, "secondTeacher").expect(403);
+  });
+});
+
+test.each([
+  ["teacher", true],
+  ["secondTeacher", false],
+  ["counsellor", false],
+])("while the author teaches the student, the %s's canReview is %p", async (castKey, expected) => {
+  expect((await getPlan(castKey)).canReview).toBe(expected);
 });
 
 test("the next review cannot be today", async () => {

@@ -133,3 +133,16 @@ test("sign-in works while a full queue of pushes waits for a running import", as
     await Promise.all(pushes);
   }
 });
+
+test("records with more than 200 columns between them are refused", async () => {
+  const personality = Array.from({ length: 200 }, (_, index) => ({
+    student_id: "student",
+    taken_at: "2026-10-12",
+    openness: 50,
+    [`note_${index}`]: "text",
+  }));
+
+  const { body } = await pushBody({ records: { personality } }).expect(422);
+
+  expect(body.reason).toContain("limit of 200 columns");
+});

@@ -1,5 +1,7 @@
 import { CAST } from "../../../dev/demo/cast";
 import { createSession } from "../../src/features/auth/sessions";
+import { collectStatuses } from "../auth/sign-in-steps";
+import { insertImportedReport } from "../support/fixtures";
 import { createEveryRecord, createOwnContext } from "../support/sample-contexts";
 import { setUpTestServer } from "../support/test-server";
 
@@ -55,4 +57,14 @@ test("signing out a device ends only that session", async () => {
   await parent.delete(`/account/sessions/${tablet.id}`);
 
   expect((await parent.get("/account/sessions")).body.items).toMatchObject([{ isCurrent: true }]);
+});
+
+test("after 20 exports in a minute, every kind of export answers 429", async () => {
+  const counsellor = server.createClientAs("secondCounsellor");
+  const report = await insertImportedReport(server, "student");
+  expect(await collectStatuses(20, () => counsellor.get("/account/export"))).not.toContain(429);
+
+  await counsellor.get("/account/export").expect(429);
+  await counsellor.get(`/reports/${report.id}/pdf`).expect(429);
+  await counsellor.get("/exports/meeting-log?from=2027-01-01&to=2027-01-07").expect(429);
 });

@@ -34,3 +34,14 @@ test("a request that reached the proxy unencrypted is refused", async () => {
 
   expect(response).toMatchObject({ status: 400, body: { code: "https_required" } });
 });
+
+describe("after an IPv6 client is throttled", () => {
+  beforeEach(() => collectStatuses(60, () => sendUnknownCode("2001:db8::1")));
+
+  test.each([
+    ["the same /64 network", "2001:db8:0:0:a:b:c:d", 429],
+    ["another network", "2001:db8:0:1::1", 404],
+  ])("an address in %s (%s) answers %i", async (_, address, status) => {
+    await sendUnknownCode(address).expect(status);
+  });
+});

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { eq } from "drizzle-orm";
-
 import { CAST } from "../../../dev/demo/cast";
-import { parentLinks } from "../../src/db/schema/people";
+import { meetingRequests } from "../../src/db/schema/requests";
+import { db } from "../../src/db/scope";
+import { blockParentLink } from "../support/family-fixtures";
 import { setUpTestServer } from "../support/test-server";
 
 const server = setUpTestServer();
@@ -60,12 +60,19 @@ test("a blank reason is refused", async () => {
 test("a blocked link hides the parent's own request", async () => {
   await sendRequest("parent").expect(201);
 
-  await server.ownerDb
-    .update(parentLinks)
-    .set({ blocked: true })
-    .where(eq(parentLinks.parentId, server.ids.parent));
+  await blockParentLink(server, "parent");
 
   expect(await listRequests("parent")).toEqual([]);
+});
+
+test("plain SQL as the sender cannot backdate a request", async () => {
+  await sendRequest("student").expect(201);
+
+  const attempt = server.runAs("student", () =>
+    db.update(meetingRequests).set({ createdAt: new Date(0) }),
+  );
+
+  await expect(attempt).rejects.toMatchObject({ cause: { code: "42501" } });
 });
 
 describe("notices", () => {

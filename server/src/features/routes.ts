@@ -10,7 +10,7 @@ import { createAuthService } from "./auth/auth.service";
 import { careerRoutes } from "./careers/careers.routes";
 import { caseRoutes } from "./cases/cases.routes";
 import { classRoutes } from "./classes/classes.routes";
-import { exportRoutes } from "./exports/exports.routes";
+import { createExportRoutes } from "./exports/exports.routes";
 import { familyRoutes } from "./family/family.routes";
 import { meRoutes } from "./me/me.routes";
 import { meetingRoutes } from "./meetings/meetings.routes";
@@ -61,7 +61,7 @@ export function createRoutes({
     ...attentionRoutes,
     ...requestRoutes,
     ...overviewRoutes,
-    ...exportRoutes,
+    ...createExportRoutes(createRateCounter),
     ...privacyRoutes,
     ...createAuthRoutes(createAuthService({ ownerDb, hasher, messenger, logger })),
     ...createPlatformRoutes({ ownerDb, hasher, clock }),

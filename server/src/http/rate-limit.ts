@@ -20,6 +20,11 @@ export function assertWithinLimit({ count, retryAfterSeconds }: WindowUsage, lim
   if (count > limit) throw new HttpError(RATE_LIMITED, retryAfterSeconds);
 }
 
+/** Returns a function that counts one request for its key, and answers 429 past `limit`. */
+export function createRateLimiter(counter: RateCounter, limit: number) {
+  return async (key: string) => assertWithinLimit(await counter.incrementCount(key), limit);
+}
+
 function toUsage(result: { consumedPoints: number; msBeforeNext: number } | null): WindowUsage {
   return {
     count: result?.consumedPoints ?? 0,

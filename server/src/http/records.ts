@@ -1,5 +1,7 @@
-import { eq } from "drizzle-orm";
-import type { AnyPgColumn, PgTable, PgUpdateSetSource } from "drizzle-orm/pg-core";
+import { randomUUID } from "node:crypto";
+
+import { and, eq, type SQL } from "drizzle-orm";
+import type { AnyPgColumn, PgInsertValue, PgTable, PgUpdateSetSource } from "drizzle-orm/pg-core";
 
 import { db } from "../db/scope";
 import { ACCESS_DENIED, HttpError, STALE_EDIT } from "./errors";
@@ -11,6 +13,39 @@ type VersionedTable = RecordTable & { version: AnyPgColumn<{ data: number; notNu
 export function requireRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new HttpError(ACCESS_DENIED);
   return row;
+}
+
+/** Takes a row that a repeated create overwrote. The 409 rolls that write back. */
+export function assertUnedited({ version }: { version: number }): void {
+  if (version > 1) throw new HttpError(STALE_EDIT);
+}
+
+/**
+ * Inserts a record and returns its id. If the id is already stored, `onRepeat.set` replaces that
+ * record's content. Answers 403 unless the record matches `onRepeat.setWhere`.
+ */
+export async function insertVersioned<Table extends VersionedTable>(
+  table: Table,
+  { id = randomUUID(), ...values }: PgInsertValue<Table> & { id?: string },
+  onRepeat: { set: PgUpdateSetSource<Table>; setWhere: SQL },
+): Promise<string> {
+  const target: VersionedTable = table;
+  // Not an upsert: that names one index, and a concurrent repeat can violate another that holds `id`.
+  const inserted = await db
+    .insert(target)
+    .values({ ...values, id })
+    .onConflictDoNothing();
+  if (inserted.rowCount) return id;
+
+  const stored = requireRow(
+    await db
+      .update(target)
+      .set(onRepeat.set)
+      .where(and(eq(target.id, id), onRepeat.setWhere))
+      .returning({ version: target.version }),
+  );
+  assertUnedited(stored);
+  return id;
 }
 
 /** Applies an edit. Answers 403 if the actor may not update the row, and 409 if `version` is stale. */

@@ -1,3 +1,4 @@
+import { assertColumnCount } from "./read/header";
 import type { SourceRow, Table } from "./read/table";
 
 /** In dependency order: a table may refer to records of the tables before it. */
@@ -38,6 +39,7 @@ export function createRecordTables(
     const records = recordsByKind[kind];
     if (!records) return [];
     const columns = [...new Set(records.flatMap((record) => Object.keys(record)))];
+    assertColumnCount(kind, columns);
     const rows = records.map(toRow);
     return [{ kind, fileName: kind, columns, readBatches: () => [rows] }];
   });

@@ -7,6 +7,7 @@ import {
 import { storeRelease } from "../../../src/intake/occupations/catalogue-store";
 import { buildRelease, buildSingleInterest } from "../../careers/releases";
 import { expectSelectOnly } from "../student-visibility";
+import { allowCommands } from "../allow-commands";
 
 const ROW_OWNERS = ["student", "classmate", "otherSchoolStudent"];
 
@@ -44,7 +45,7 @@ async function seedOwnedRows(server, table, values) {
 function buildExpectedAccess(ownerCommands) {
   const ownerEntries = ROW_OWNERS.map((castKey) => [
     castKey,
-    Object.fromEntries(ownerCommands.map((command) => [command, [castKey]])),
+    allowCommands(ownerCommands, castKey),
   ]);
   return {
     ...Object.fromEntries(ownerEntries),

@@ -5,6 +5,7 @@ import {
   insertPlan,
   insertReview,
 } from "../../support/plan-fixtures";
+import { allowCommands } from "../allow-commands";
 
 /** Each label's author and student. */
 const PLANS = {
@@ -16,15 +17,16 @@ const PLANS = {
 const RIVERSIDE_PLANS = ["byTeacher", "byCounsellor", "byFormerTeacher"];
 
 function buildExpectedAccess(authorCommands) {
-  const allowAuthor = (label) =>
-    Object.fromEntries(authorCommands.map((command) => [command, [label]]));
   return {
-    teacher: { select: ["byTeacher"], ...allowAuthor("byTeacher") },
+    teacher: { select: ["byTeacher"], ...allowCommands(authorCommands, "byTeacher") },
     secondTeacher: { select: ["byTeacher"] },
     otherTeacher: { select: ["byCounsellor", "byFormerTeacher"] },
-    counsellor: { select: RIVERSIDE_PLANS, ...allowAuthor("byCounsellor") },
+    counsellor: { select: RIVERSIDE_PLANS, ...allowCommands(authorCommands, "byCounsellor") },
     secondCounsellor: { select: RIVERSIDE_PLANS },
-    otherSchoolCounsellor: { select: ["atOtherSchool"], ...allowAuthor("atOtherSchool") },
+    otherSchoolCounsellor: {
+      select: ["atOtherSchool"],
+      ...allowCommands(authorCommands, "atOtherSchool"),
+    },
   };
 }
 

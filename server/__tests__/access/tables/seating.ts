@@ -1,4 +1,5 @@
 import { seatingPlans, seatingRules, seatingSeats } from "../../../src/db/schema/seating";
+import { allowCommands } from "../allow-commands";
 
 const PLANS = {
   byTeacher: { author: "teacher", classKey: "class10B" },
@@ -29,14 +30,12 @@ const createPerPlanSeeder = (seedPlanRows) => async (server) => {
   return seeded;
 };
 
-function buildExpected(authorCommands) {
-  const allowAuthor = (label) =>
-    Object.fromEntries(authorCommands.map((command) => [command, [label]]));
+function buildExpectedAccess(authorCommands) {
   return {
-    teacher: { select: ["byTeacher"], ...allowAuthor("byTeacher") },
+    teacher: { select: ["byTeacher"], ...allowCommands(authorCommands, "byTeacher") },
     secondTeacher: { select: ["byTeacher"] },
     otherTeacher: { select: ["byCounsellor"] },
-    counsellor: { select: Object.keys(PLANS), ...allowAuthor("byCounsellor") },
+    counsellor: { select: Object.keys(PLANS), ...allowCommands(authorCommands, "byCounsellor") },
     secondCounsellor: { select: Object.keys(PLANS) },
   };
 }
@@ -45,7 +44,7 @@ export const seatingPlansEntry = {
   table: seatingPlans,
   updateColumn: "rows",
   seedRows: createPerPlanSeeder(({ planValues }) => planValues),
-  expected: buildExpected(["insert", "update", "delete"]),
+  expected: buildExpectedAccess(["insert", "update", "delete"]),
 };
 
 export const seatingSeatsEntry = {
@@ -57,7 +56,7 @@ export const seatingSeatsEntry = {
     await server.insertRow(seatingSeats, seat);
     return { ...seat, studentId: server.ids.classmate, col: 1 };
   }),
-  expected: buildExpected(["insert", "delete"]),
+  expected: buildExpectedAccess(["insert", "delete"]),
 };
 
 export const seatingRulesEntry = {
@@ -69,5 +68,5 @@ export const seatingRulesEntry = {
     await server.insertRow(seatingRules, rule);
     return { ...rule, position: 1 };
   }),
-  expected: buildExpected(["insert", "delete"]),
+  expected: buildExpectedAccess(["insert", "delete"]),
 };

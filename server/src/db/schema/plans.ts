@@ -34,6 +34,22 @@ export const reviewOutcomeEnum = pgEnum("review_outcome", REVIEW_OUTCOMES);
 const isStaffOfStudent = (row: { schoolId: AnyPgColumn; studentId: AnyPgColumn }) =>
   matchAny(isCounsellorOf(row.schoolId), isTeacherOf(row.studentId));
 
+type PlanColumns = Record<"schoolId" | "studentId" | "authorId", AnyPgColumn>;
+
+/** An author who no longer teaches the student loses the plan with the student. */
+const isCurrentAuthor = (plan: PlanColumns) =>
+  matchAll(isActingUser(plan.authorId), isStaffOfStudent(plan));
+
+/** The acting user is the author, or a counsellor once the author has lost access. */
+export const canReviewPlan = (plan: PlanColumns) =>
+  matchAny(
+    isCurrentAuthor(plan),
+    matchAll(
+      isCounsellorOf(plan.schoolId),
+      sql`${plan.authorId} not in (select assignable_staff_ids(${plan.studentId}))`,
+    ),
+  );
+
 export const supportPlans = pgTable(
   "support_plans",
   {
@@ -48,21 +64,18 @@ export const supportPlans = pgTable(
     reviewDate: date().notNull(),
     version: defineVersionColumn(),
   },
-  (table) => {
-    // An author who no longer teaches the student loses the plan with the student.
-    const isCurrentAuthor = matchAll(isActingUser(table.authorId), isStaffOfStudent(table));
-    return [
-      unique("support_plans_student_id_id_unique").on(table.studentId, table.id),
-      index().on(table.schoolId, table.status, table.reviewDate),
-      index().on(table.authorId, table.reviewDate),
-      referenceStudent(table),
-      referenceUser("author_fk", table.authorId, table.schoolId),
-      allowSelect(isStaffOfStudent(table)),
-      allowInsert(isCurrentAuthor),
-      allowUpdate(isCurrentAuthor),
-      allowDelete(isCurrentAuthor),
-    ];
-  },
+  (table) => [
+    unique("support_plans_student_id_id_unique").on(table.studentId, table.id),
+    index().on(table.schoolId, table.status, table.reviewDate),
+    index().on(table.authorId, table.reviewDate),
+    referenceStudent(table),
+    referenceUser("author_fk", table.authorId, table.schoolId),
+    allowSelect(isStaffOfStudent(table)),
+    allowInsert(isCurrentAuthor(table)),
+    // The updated row must belong to the acting user, so a counsellor's review takes the plan over.
+    allowUpdate(canReviewPlan(table), isCurrentAuthor(table)),
+    allowDelete(isCurrentAuthor(table)),
+  ],
 );
 
 export const planReviews = pgTable(

@@ -3,13 +3,11 @@ import { actionItemEndpoints } from "@waymark/contract/action-items";
 import { buildSinglePage } from "../../http/pagination";
 import { defineRoute } from "../../http/route";
 import {
-  createActionItem,
-  deleteActionItem,
   getActionItem,
   listOpenActionItems,
   listRecentlyDoneActionItems,
-  updateActionItem,
 } from "./action-items.queries";
+import { createActionItem, deleteActionItem, updateActionItem } from "./action-items.service";
 
 export const actionItemRoutes = [
   defineRoute(actionItemEndpoints.listActionItems, async ({ actor, now }) => {

@@ -11,7 +11,7 @@ import type { Logger } from "pino";
 import type * as z from "zod";
 
 import { HttpError } from "../../http/errors";
-import { assertWithinLimit, type RateCounterFactory } from "../../http/rate-limit";
+import { createRateLimiter, type RateCounterFactory } from "../../http/rate-limit";
 import type { AiClient, AiPath } from "../../outbound/ai";
 import { createSeatingReplySchema, suggestionsReplySchema } from "./ai-replies";
 import { AI_FAILED, AI_NOT_SET_UP } from "./ai.errors";
@@ -54,7 +54,10 @@ export function createAiBoundary(
   createRateCounter: RateCounterFactory,
   logger: Logger,
 ) {
-  const requestCounter = createRateCounter("ai", RATE_WINDOW_SECONDS);
+  const enforceRateLimit = createRateLimiter(
+    createRateCounter("ai", RATE_WINDOW_SECONDS),
+    MAX_AI_REQUESTS_PER_WINDOW,
+  );
 
   async function callService<Reply>(
     { actorId, locale }: AiRequest,
@@ -63,7 +66,7 @@ export function createAiBoundary(
     replySchema: z.ZodType<Reply>,
   ): Promise<Reply> {
     if (!ai) throw new HttpError(AI_NOT_SET_UP);
-    assertWithinLimit(await requestCounter.incrementCount(actorId), MAX_AI_REQUESTS_PER_WINDOW);
+    await enforceRateLimit(actorId);
     try {
       return replySchema.parse(await ai.postPayload(path, payload, locale));
     } catch (error) {

@@ -15,7 +15,7 @@ import {
   LATEST_RECORD_COUNT,
   maskCaseId,
   studentUsers,
-} from "../family/sent-records";
+} from "../family/sent-records.queries";
 
 const isRecipientOfAlert = eq(alertRecipients.alertId, alerts.id);
 

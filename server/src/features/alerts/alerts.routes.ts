@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { alertEndpoints } from "@waymark/contract/alerts";
 
 import { alerts } from "../../db/schema/alerts";
@@ -7,10 +5,10 @@ import { deleteRecord } from "../../http/records";
 import { defineRoute } from "../../http/route";
 import { rethrowCaseViolation } from "../cases/cases.errors";
 import { getBatch } from "../family/batches.queries";
-import { createBatch } from "../family/batches.service";
 import { requireStudent } from "../students/students.queries";
 import { getAlert, listAlerts, listReceivedAlerts } from "./alerts.queries";
-import { acknowledgeAlert, recordReceipt, sendAlerts, updateAlert } from "./alerts.service";
+import { sendAlert, sendClassAlerts, updateAlert } from "./alerts.service";
+import { acknowledgeAlert, recordReceipt } from "./receipts.service";
 
 export const alertRoutes = [
   defineRoute(alertEndpoints.listReceivedAlerts, ({ query }) => listReceivedAlerts(query.cursor)),
@@ -23,18 +21,13 @@ export const alertRoutes = [
   defineRoute(alertEndpoints.getAlert, ({ params }) => getAlert(params.id)),
 
   defineRoute(alertEndpoints.createAlert, async ({ actor, body, now }) => {
-    const { id = randomUUID(), studentId, caseId, ...alert } = body;
-    await requireStudent(studentId);
-    await sendAlerts(actor, [{ id, studentId, caseId }], alert, now).catch(rethrowCaseViolation);
-    return getAlert(id);
+    await requireStudent(body.studentId);
+    return sendAlert(actor, body, now).catch(rethrowCaseViolation);
   }),
 
-  defineRoute(alertEndpoints.createClassAlerts, async ({ actor, params, body, now }) => {
-    const { id, ...content } = body;
-    const batch = await createBatch(actor, { id, classId: params.id, kind: "alert" }, now);
-    await sendAlerts(actor, batch.targets, content, now);
-    return getBatch(batch.id);
-  }),
+  defineRoute(alertEndpoints.createClassAlerts, async ({ actor, params, body, now }) =>
+    getBatch(await sendClassAlerts(actor, params.id, body, now)),
+  ),
 
   defineRoute(alertEndpoints.updateAlert, async ({ params, body }) => {
     await updateAlert(params.id, body).catch(rethrowCaseViolation);

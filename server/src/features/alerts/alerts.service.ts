@@ -1,19 +1,26 @@
-import type { AddressedAlert, AlertChanges } from "@waymark/contract/alerts";
-import { and, eq, inArray, ne, or, sql } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+
+import type {
+  AddressedAlert,
+  AlertChanges,
+  AlertContent,
+  NewAlert,
+} from "@waymark/contract/alerts";
+import { and, eq, inArray, ne, or, type SQL, sql } from "drizzle-orm";
 
 import { alertRecipients, alerts } from "../../db/schema/alerts";
 import { type Actor, db } from "../../db/scope";
-import { HttpError } from "../../http/errors";
-import { requireRow } from "../../http/records";
+import { ACCESS_DENIED, HttpError } from "../../http/errors";
+import { createBatch } from "../family/batches.service";
 import { listLinkedParents } from "../family/parents.queries";
 import {
-  buildResendClause,
   isBatchSiblingOf,
   type SendTarget,
   updateSentRecord,
-} from "../family/sent-records";
+} from "../family/sent-records.service";
 import { enqueueNotices } from "../notices/notices.jobs";
-import { ALERT_CHANGED, NO_LINKED_PARENT, RECIPIENT_NOT_LINKED } from "./alerts.errors";
+import { ALERT_ALREADY_SENT, NO_LINKED_PARENT, RECIPIENT_NOT_LINKED } from "./alerts.errors";
 import { getAlert } from "./alerts.queries";
 
 /** The recipients' ids by student id. A student with no recipient has no entry. */
@@ -31,7 +38,16 @@ async function resolveRecipients(targets: SendTarget[], recipientIds: string[] |
   return idsByStudent;
 }
 
-export async function sendAlerts(
+/** Matches an alert that differs in any of the given fields. */
+const differsFrom = ({ kind, title, text }: Partial<AlertContent>) =>
+  or(
+    ne(alerts.kind, kind ?? alerts.kind),
+    ne(alerts.title, title ?? alerts.title),
+    ne(alerts.text, text ?? alerts.text),
+  );
+
+/** Skips each target whose alert an earlier request stored. */
+async function insertAlerts(
   { id: fromId, schoolId }: Actor,
   targets: SendTarget[],
   { recipientIds, ...content }: AddressedAlert,
@@ -39,32 +55,64 @@ export async function sendAlerts(
 ): Promise<void> {
   const idsByStudent = await resolveRecipients(targets, recipientIds);
   const reachableTargets = targets.filter((target) => idsByStudent.has(target.studentId));
-  const storedAlerts = await db
+  const newAlerts = await db
     .insert(alerts)
     .values(
       reachableTargets.map((target) => ({ ...content, ...target, fromId, schoolId, createdAt })),
     )
-    .onConflictDoUpdate(buildResendClause(alerts, targets, content))
+    .onConflictDoNothing()
     .returning({ alertId: alerts.id, studentId: alerts.studentId });
+  if (newAlerts.length === 0) return;
 
-  const recipientRows = storedAlerts.flatMap((alert) =>
+  const recipientRows = newAlerts.flatMap((alert) =>
     (idsByStudent.get(alert.studentId) ?? []).map((parentId) => ({ ...alert, parentId, schoolId })),
   );
-  // A repeated request inserts no recipient, so it queues no second notice.
-  const newRecipients = await db
-    .insert(alertRecipients)
-    .values(recipientRows)
-    .onConflictDoNothing()
-    .returning({ parentId: alertRecipients.parentId });
-  if (content.kind === "warning") {
-    await enqueueNotices(newRecipients.map((recipient) => recipient.parentId));
+  await db.insert(alertRecipients).values(recipientRows);
+  if (content.kind === "warning") await enqueueNotices(recipientRows.map((row) => row.parentId));
+}
+
+/** A parent may have read the stored alert, so a repeated request must not replace its content. */
+async function assertSameContent(isSentAlert: SQL, content: AlertContent): Promise<void> {
+  const differingCount = await db.$count(alerts, and(isSentAlert, differsFrom(content)));
+  if (differingCount > 0) throw new HttpError(ALERT_ALREADY_SENT);
+}
+
+export async function sendAlert(
+  actor: Actor,
+  { id = randomUUID(), studentId, caseId, ...alert }: NewAlert,
+  now: Date,
+) {
+  await insertAlerts(actor, [{ id, studentId, caseId }], alert, now);
+
+  const stored = await getAlert(id);
+  if (stored.fromId !== actor.id || stored.studentId !== studentId) {
+    throw new HttpError(ACCESS_DENIED);
   }
+  await assertSameContent(eq(alerts.id, id), alert);
+  const storedRecipientIds = new Set(stored.recipients.map((recipient) => recipient.parentId));
+  if (alert.recipientIds && !isDeepStrictEqual(storedRecipientIds, new Set(alert.recipientIds))) {
+    throw new HttpError(ALERT_ALREADY_SENT);
+  }
+  return stored;
+}
+
+/** Returns the batch's id. */
+export async function sendClassAlerts(
+  actor: Actor,
+  classId: string,
+  { id, ...content }: AlertContent & { id?: string },
+  now: Date,
+): Promise<string> {
+  const batch = await createBatch(actor, { id, classId, kind: "alert" }, now);
+  await insertAlerts(actor, batch.targets, content, now);
+  await assertSameContent(eq(alerts.batchId, batch.id), content);
+  return batch.id;
 }
 
 /** The still-linked recipients of each alert that the edit would change and leave as a warning. */
 async function listRecipientsToNotify(
   alertId: string,
-  { kind, title, text, isBatchEdit }: AlertChanges,
+  { isBatchEdit, ...content }: AlertChanges,
 ): Promise<string[]> {
   const recipients = await db
     .select({ parentId: alertRecipients.parentId })
@@ -73,12 +121,8 @@ async function listRecipientsToNotify(
     .where(
       and(
         or(eq(alerts.id, alertId), isBatchEdit ? isBatchSiblingOf(alerts, alertId) : undefined),
-        or(
-          ne(alerts.kind, kind ?? alerts.kind),
-          ne(alerts.title, title ?? alerts.title),
-          ne(alerts.text, text ?? alerts.text),
-        ),
-        sql`${kind ?? alerts.kind} = 'warning'`,
+        differsFrom(content),
+        sql`${content.kind ?? alerts.kind} = 'warning'`,
         inArray(alertRecipients.parentId, sql`(select family_member_ids(${alerts.studentId}))`),
       ),
     );
@@ -90,32 +134,4 @@ export async function updateAlert(alertId: string, changes: AlertChanges): Promi
   const recipientIds = await listRecipientsToNotify(alertId, changes);
   await updateSentRecord(alerts, alertId, changes);
   await enqueueNotices(recipientIds);
-}
-
-/** A trigger keeps a time that is already stored, so repeating this changes nothing. */
-export async function recordReceipt(
-  actor: Actor,
-  alertId: string,
-  times: { readAt: Date; acknowledgedAt?: Date },
-): Promise<void> {
-  requireRow(
-    await db
-      .update(alertRecipients)
-      .set(times)
-      .where(and(eq(alertRecipients.alertId, alertId), eq(alertRecipients.parentId, actor.id)))
-      .returning({ alertId: alertRecipients.alertId }),
-  );
-}
-
-export async function acknowledgeAlert(
-  actor: Actor,
-  alertId: string,
-  version: number | undefined,
-  now: Date,
-) {
-  await recordReceipt(actor, alertId, { readAt: now, acknowledgedAt: now });
-  // Checked after the update, whose row lock waits for a concurrent edit of the alert.
-  const alert = await getAlert(alertId);
-  if (version !== undefined && version !== alert.version) throw new HttpError(ALERT_CHANGED);
-  return alert;
 }

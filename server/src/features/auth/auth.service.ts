@@ -2,6 +2,7 @@ import { randomInt } from "node:crypto";
 
 import {
   type authEndpoints,
+  type Channel,
   type CodeRequest,
   OTP_LENGTH,
   OTP_LIFETIME_MINUTES,
@@ -21,6 +22,7 @@ import * as errors from "./auth.errors";
 import { buildOtpMessage } from "./otp-message";
 import { createSession } from "./sessions";
 import { applyTransition, consumeOtp, releaseSend, reserveSend } from "./sign-in-state";
+import { getSourceNetwork } from "./source-network";
 
 // Unknown codes per source address per minute. Past the first limit only unknown codes are
 // refused, so typing mistakes cannot shut out a school behind one address. The second limit is
@@ -57,7 +59,7 @@ export function createAuthService({
     sourceAddress,
     now,
   }: Attempt<{ privacyCode: string }>) {
-    const addressKey = hasher.hashSourceAddress(sourceAddress);
+    const addressKey = hasher.hashSourceAddress(getSourceNetwork(sourceAddress));
     const account = await findAccount(ownerDb, hasher.hashPrivacyCode(body.privacyCode), now);
     const usage = await (account
       ? unknownCodes.getCount(addressKey)
@@ -84,35 +86,43 @@ export function createAuthService({
     }
   }
 
-  async function deliverOtp(
-    account: Account,
-    { body: { channel }, now }: Attempt<CodeRequest>,
-    otp: string,
-  ) {
+  async function deliverOtp(account: Account, channel: Channel, otp: string) {
     const sendMessage = messenger[channel];
     const contact = getContact(account, channel);
     if (!sendMessage) throw new HttpError(errors.CHANNEL_NOT_SET_UP[channel]);
     if (!contact) throw new HttpError(errors.NO_CONTACT[channel]);
 
-    await applyTransition(ownerDb, account.id, (state) => reserveSend(state, now));
     try {
       await sendMessage(contact, buildOtpMessage(otp, account.locale));
     } catch (error) {
       logger.error({ err: error, channel }, "one-time code delivery failed");
-      await applyTransition(ownerDb, account.id, (state) => releaseSend(state, now));
       throw new HttpError(errors.SEND_FAILED);
     }
   }
 
+  /** Runs `send` within the account's limit of sends. A failed send is not counted. */
+  async function runCountedSend(account: Account, now: Date, send: () => Promise<void>) {
+    await applyTransition(ownerDb, account.id, (state) => reserveSend(state, now));
+    try {
+      await send();
+    } catch (error) {
+      await applyTransition(ownerDb, account.id, (state) => releaseSend(state, now));
+      throw error;
+    }
+  }
+
   async function sendCode(attempt: Attempt<CodeRequest>) {
+    const { body, now } = attempt;
     const account = await findThrottledAccount(attempt);
     if (!account) throw new HttpError(errors.CODE_NOT_RECOGNISED);
 
     const otp = String(randomInt(10 ** OTP_LENGTH)).padStart(OTP_LENGTH, "0");
-    await runAuditedStep(account, attempt.now, () => deliverOtp(account, attempt, otp));
+    await runAuditedStep(account, now, () =>
+      runCountedSend(account, now, () => deliverOtp(account, body.channel, otp)),
+    );
 
     // Stored after delivery, so a failed resend leaves the previous code valid.
-    const expiresAt = addMinutes(attempt.now, OTP_LIFETIME_MINUTES);
+    const expiresAt = addMinutes(now, OTP_LIFETIME_MINUTES);
     const changes = { otpHash: hasher.hashOtp(account.id, otp), otpExpiresAt: expiresAt };
     await applyTransition(ownerDb, account.id, () => ({ changes }));
     return { expiresAt };

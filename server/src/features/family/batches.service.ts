@@ -8,7 +8,7 @@ import { type Actor, db } from "../../db/scope";
 import { defineError, HttpError } from "../../http/errors";
 import { requireRow } from "../../http/records";
 import { listClassStudents } from "./batches.queries";
-import type { SendTarget } from "./sent-records";
+import type { SendTarget } from "./sent-records.service";
 
 const CLASS_EMPTY = defineError(422, "class_empty", {
   en: "This class has no students.",

@@ -1,4 +1,3 @@
-import type { MeetingEdit, NewMeeting } from "@waymark/contract/meetings";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
@@ -6,9 +5,7 @@ import { cases, meetings } from "../../db/schema/cases";
 import { classes, studentProfiles, users } from "../../db/schema/people";
 import { type Actor, db } from "../../db/scope";
 import { buildPage, buildPageClauses } from "../../http/pagination";
-import { deleteRecord, requireRow, updateVersioned } from "../../http/records";
-import { rethrowCaseViolation } from "../cases/cases.errors";
-import { answerRequest } from "../requests/requests.queries";
+import { requireRow } from "../../http/records";
 
 const LATEST_MEETING_COUNT = 3;
 
@@ -90,35 +87,4 @@ export function listMeetingsBetween(actor: Actor, fromDate: string, toDate: stri
       ),
     )
     .orderBy(meetings.at);
-}
-
-/** Returns the meeting's id. */
-export async function createMeeting(
-  actor: Actor,
-  { id, studentId, caseId, requestId, ...input }: NewMeeting,
-): Promise<string> {
-  const fields = { ...input, at: new Date(input.at) };
-  const meeting = requireRow(
-    await db
-      .insert(meetings)
-      .values({ ...fields, id, studentId, caseId, schoolId: actor.schoolId, authorId: actor.id })
-      .onConflictDoUpdate({
-        target: meetings.id,
-        set: fields,
-        setWhere: eq(meetings.studentId, studentId),
-      })
-      .returning({ id: meetings.id })
-      .catch(rethrowCaseViolation),
-  );
-  if (requestId) await answerRequest(actor, requestId, { studentId, meetingId: meeting.id });
-  return meeting.id;
-}
-
-export function updateMeeting(meetingId: string, edit: MeetingEdit): Promise<void> {
-  const at = edit.at === undefined ? undefined : new Date(edit.at);
-  return updateVersioned(meetings, meetingId, { ...edit, at }).catch(rethrowCaseViolation);
-}
-
-export function deleteMeeting(meetingId: string): Promise<void> {
-  return deleteRecord(meetings, meetingId).catch(rethrowCaseViolation);
 }

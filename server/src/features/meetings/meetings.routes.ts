@@ -3,13 +3,8 @@ import { meetingEndpoints } from "@waymark/contract/meetings";
 import { defineRoute } from "../../http/route";
 import { getCaseColumns } from "../cases/cases.queries";
 import { requireStudent } from "../students/students.queries";
-import {
-  createMeeting,
-  deleteMeeting,
-  getMeeting,
-  listStudentMeetings,
-  updateMeeting,
-} from "./meetings.queries";
+import { getMeeting, listStudentMeetings } from "./meetings.queries";
+import { createMeeting, deleteMeeting, updateMeeting } from "./meetings.service";
 
 export const meetingRoutes = [
   defineRoute(meetingEndpoints.listMeetings, async ({ params, query }) => {

@@ -1,9 +1,9 @@
 import type { NewPlan, Plan } from "@waymark/contract/plans";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
-import { supportPlans } from "../../db/schema/plans";
+import { canReviewPlan, supportPlans } from "../../db/schema/plans";
 import { type Actor, db } from "../../db/scope";
-import { requireRow } from "../../http/records";
+import { insertVersioned, requireRow } from "../../http/records";
 import { listRiskHistory } from "../students/risk.queries";
 import { selectPlanSummaries } from "./plan-lists.queries";
 import { findPlanProgress } from "./plan-progress";
@@ -19,6 +19,7 @@ export async function getPlan(actor: Actor, planId: string): Promise<Plan> {
         interventions: supportPlans.interventions,
         startedOn: supportPlans.startedOn,
         version: supportPlans.version,
+        canReview: sql<boolean>`${canReviewPlan(supportPlans)} is true`,
       })
       .from(supportPlans)
       .where(isRequestedPlan)
@@ -30,26 +31,12 @@ export async function getPlan(actor: Actor, planId: string): Promise<Plan> {
   return { ...summary, ...details, progress, reviews };
 }
 
-/** Returns the plan's id. A repeated `id` overwrites the content of the plan that it created. */
-export async function insertPlan(
-  actor: Actor,
-  { id, studentId, ...content }: NewPlan,
-): Promise<string> {
-  const rows = await db
-    .insert(supportPlans)
-    .values({
-      ...content,
-      id,
-      studentId,
-      schoolId: actor.schoolId,
-      authorId: actor.id,
-      startedOn: actor.today,
-    })
-    .onConflictDoUpdate({
-      target: supportPlans.id,
-      set: content,
-      setWhere: eq(supportPlans.studentId, studentId),
-    })
-    .returning({ id: supportPlans.id });
-  return requireRow(rows).id;
+/** Returns the plan's id. */
+export function createPlan(actor: Actor, { id, studentId, ...content }: NewPlan): Promise<string> {
+  const { id: authorId, schoolId, today: startedOn } = actor;
+  return insertVersioned(
+    supportPlans,
+    { ...content, id, studentId, schoolId, authorId, startedOn },
+    { set: content, setWhere: eq(supportPlans.studentId, studentId) },
+  );
 }

@@ -9,7 +9,7 @@ import { defineRoute, defineUnscopedRoute, type Route } from "../../http/route";
 import type { AiBoundary } from "../ai/ai-boundary";
 import { listStudentScores } from "../ai/scores.queries";
 import { listPlans } from "./plan-lists.queries";
-import { getPlan, insertPlan } from "./plans.queries";
+import { createPlan, getPlan } from "./plans.queries";
 import { recordReview } from "./reviews.queries";
 
 const NEXT_REVIEW_TOO_EARLY = defineError(422, "next_review_too_early", {
@@ -24,7 +24,7 @@ export function createPlanRoutes(aiBoundary: AiBoundary): Route[] {
     ),
 
     defineRoute(planEndpoints.createPlan, async ({ actor, body }) =>
-      getPlan(actor, await insertPlan(actor, body)),
+      getPlan(actor, await createPlan(actor, body)),
     ),
 
     defineRoute(planEndpoints.getPlan, ({ actor, params }) => getPlan(actor, params.id)),

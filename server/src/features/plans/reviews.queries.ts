@@ -3,6 +3,7 @@ import { and, desc, eq, sql } from "drizzle-orm";
 
 import { planReviews, supportPlans } from "../../db/schema/plans";
 import { type Actor, db } from "../../db/scope";
+import { HttpError, STALE_EDIT } from "../../http/errors";
 import { requireRow } from "../../http/records";
 
 const reviewColumns = {
@@ -22,7 +23,10 @@ export function listReviews(studentId: string, planId: string): Promise<PlanRevi
     .orderBy(desc(planReviews.planVersion));
 }
 
-/** Moves the plan to `nextReviewDate`, which also restarts an ended plan, or ends it on null. */
+/**
+ * Moves the plan to `nextReviewDate`, which also restarts an ended plan, or ends it on null.
+ * The actor becomes the plan's author.
+ */
 export async function recordReview(
   actor: Actor,
   planId: string,
@@ -32,6 +36,7 @@ export async function recordReview(
     await db
       .update(supportPlans)
       .set({
+        authorId: actor.id,
         status: content.nextReviewDate ? "active" : "ended",
         reviewDate: content.nextReviewDate ?? actor.today,
         version: sql`${supportPlans.version} + 1`,
@@ -43,15 +48,18 @@ export async function recordReview(
         planVersion: supportPlans.version,
       }),
   );
-  return requireRow(
+  const { planVersion, ...review } = requireRow(
     await db
       .insert(planReviews)
       .values({ ...content, ...planColumns, id, planId, reviewedOn: actor.today })
       .onConflictDoUpdate({
         target: planReviews.id,
-        set: content,
+        set: { ...content, planVersion: sql`${planReviews.planVersion} + 1` },
         setWhere: eq(planReviews.planId, planId),
       })
-      .returning(reviewColumns),
+      .returning({ ...reviewColumns, planVersion: planReviews.planVersion }),
   );
+  // A repeated review increments both versions, so they differ only if the plan changed in between.
+  if (planVersion !== planColumns.planVersion) throw new HttpError(STALE_EDIT);
+  return review;
 }

@@ -10,7 +10,6 @@ import { enqueueJobs } from "../../jobs/job";
 import { getDeletionDeadline } from "./deletion-deadline";
 import { notifySchoolJob } from "./deletion-notice.jobs";
 import { listDevices } from "./devices.queries";
-import { exportOwnData } from "./export.queries";
 
 export const privacyRoutes = [
   defineRoute(privacyEndpoints.listDevices, async ({ actor, now }) =>
@@ -18,8 +17,6 @@ export const privacyRoutes = [
   ),
 
   defineRoute(privacyEndpoints.signOutDevice, ({ params }) => deleteRecord(sessions, params.id)),
-
-  defineRoute(privacyEndpoints.exportData, ({ actor, now }) => exportOwnData(actor, now)),
 
   defineRoute(privacyEndpoints.requestDeletion, async ({ actor, now }) => {
     // Queued first: the request deletes this session, and with it the acting user.

@@ -30,6 +30,17 @@ export const profileRoutes = [
         isCounsellor ? getCareersSection(id, locale) : null,
         isStaff ? logRecordOpened(actor, "profile_opened", id, now) : null,
       ]);
-    return { ...student, risk, results, latestReports, plans, requests, cases, family, careers };
+    return {
+      ...student,
+      userId: id,
+      risk,
+      results,
+      latestReports,
+      plans,
+      requests,
+      cases,
+      family,
+      careers,
+    };
   }),
 ];

@@ -4,7 +4,7 @@ import { and, eq, notInArray } from "drizzle-orm";
 import { reports, reportShares } from "../../db/schema/reports";
 import { type Actor, db } from "../../db/scope";
 import { ACCESS_DENIED, defineError, HttpError } from "../../http/errors";
-import { deleteRecord, requireRow, updateVersioned } from "../../http/records";
+import { deleteRecord, insertVersioned, updateVersioned } from "../../http/records";
 import { rethrowCaseViolation } from "../cases/cases.errors";
 import { getCaseColumns, insertCaseEvent, lockCase } from "../cases/cases.queries";
 import { getReport } from "./reports.queries";
@@ -39,13 +39,11 @@ export async function createReport(
   now: Date,
 ): Promise<string> {
   const caseColumns = await getCaseColumns(caseId);
-  const rows = await db
-    .insert(reports)
-    .values({ ...fields, ...caseColumns, id, authorId: actor.id, status: "draft", createdAt: now })
-    .onConflictDoUpdate({ target: reports.id, set: fields, setWhere: eq(reports.caseId, caseId) })
-    .returning({ id: reports.id })
-    .catch(rethrowCaseViolation);
-  return requireRow(rows).id;
+  return insertVersioned(
+    reports,
+    { ...fields, ...caseColumns, id, authorId: actor.id, status: "draft", createdAt: now },
+    { set: fields, setWhere: eq(reports.caseId, caseId) },
+  ).catch(rethrowCaseViolation);
 }
 
 export async function updateReport(

@@ -7,7 +7,7 @@ import { classes, users } from "../../db/schema/people";
 import { seatingPlans, seatingRules, seatingSeats } from "../../db/schema/seating";
 import { type Actor, db } from "../../db/scope";
 import { buildPage, buildPageClauses } from "../../http/pagination";
-import { requireRow, updateVersioned } from "../../http/records";
+import { insertVersioned, requireRow, updateVersioned } from "../../http/records";
 import { listRosterStudents, requireRoster } from "./roster.queries";
 
 interface PlanKey {
@@ -107,16 +107,15 @@ export async function createSeatingPlan(
   now: Date,
 ) {
   await requireRoster(layout);
-  const columns = { classId: layout.classId, rows: layout.rows, cols: layout.cols, updatedAt: now };
-  const planKey = requireRow(
-    await db
-      .insert(seatingPlans)
-      .values({ ...columns, id, schoolId: actor.schoolId, authorId: actor.id })
-      .onConflictDoUpdate({ target: seatingPlans.id, set: columns })
-      .returning({ planId: seatingPlans.id, schoolId: seatingPlans.schoolId }),
+  const { classId, rows, cols } = layout;
+  const content = { rows, cols, updatedAt: now };
+  const planId = await insertVersioned(
+    seatingPlans,
+    { ...content, id, classId, schoolId: actor.schoolId, authorId: actor.id },
+    { set: content, setWhere: eq(seatingPlans.classId, classId) },
   );
-  await replaceLayoutRows(planKey, layout);
-  return getSeatingPlan(planKey.planId);
+  await replaceLayoutRows({ planId, schoolId: actor.schoolId }, layout);
+  return getSeatingPlan(planId);
 }
 
 export async function updateSeatingPlan(

@@ -1,7 +1,7 @@
 import { seatingEndpoints } from "@waymark/contract/seating";
 
 import { seatingPlans } from "../../db/schema/seating";
-import { assertWithinLimit, type RateCounterFactory } from "../../http/rate-limit";
+import { createRateLimiter, type RateCounterFactory } from "../../http/rate-limit";
 import { deleteRecord } from "../../http/records";
 import { defineRoute, defineUnscopedRoute, type Route } from "../../http/route";
 import type { AiBoundary } from "../ai/ai-boundary";
@@ -25,14 +25,10 @@ export function createSeatingRoutes(
   aiBoundary: AiBoundary,
   createRateCounter: RateCounterFactory,
 ): Route[] {
-  const requestCounter = createRateCounter("seating", RATE_WINDOW_SECONDS);
-
-  async function enforceRateLimit(actorId: string): Promise<void> {
-    assertWithinLimit(
-      await requestCounter.incrementCount(actorId),
-      MAX_SEATING_REQUESTS_PER_WINDOW,
-    );
-  }
+  const enforceRateLimit = createRateLimiter(
+    createRateCounter("seating", RATE_WINDOW_SECONDS),
+    MAX_SEATING_REQUESTS_PER_WINDOW,
+  );
 
   return [
     defineUnscopedRoute(

@@ -14,7 +14,7 @@ import {
   isAboutLinkedChild,
   LATEST_RECORD_COUNT,
   studentUsers,
-} from "../family/sent-records";
+} from "../family/sent-records.queries";
 
 const isAnswerToSurvey = eq(surveyAnswers.surveyId, surveys.id);
 

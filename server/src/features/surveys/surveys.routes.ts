@@ -7,7 +7,7 @@ import { deleteRecord } from "../../http/records";
 import { defineRoute } from "../../http/route";
 import { getBatch } from "../family/batches.queries";
 import { createBatch } from "../family/batches.service";
-import { updateSentRecord } from "../family/sent-records";
+import { insertSentRecords, updateSentRecord } from "../family/sent-records.service";
 import { requireStudent } from "../students/students.queries";
 import {
   getSurvey,
@@ -15,7 +15,7 @@ import {
   listReceivedSurveys,
   listSurveys,
 } from "./surveys.queries";
-import { answerSurvey, openSurveys } from "./surveys.service";
+import { answerSurvey } from "./surveys.service";
 
 export const surveyRoutes = [
   defineRoute(surveyEndpoints.listReceivedSurveys, ({ actor, query }) =>
@@ -31,14 +31,14 @@ export const surveyRoutes = [
 
   defineRoute(surveyEndpoints.createSurvey, async ({ actor, body, now }) => {
     const { id = randomUUID(), studentId, ...window } = body;
-    await openSurveys(actor, [{ id, studentId }], window, now);
+    await insertSentRecords(surveys, actor, [{ id, studentId }], window, now);
     return getSurvey(id);
   }),
 
   defineRoute(surveyEndpoints.createClassSurveys, async ({ actor, params, body, now }) => {
     const { id, ...window } = body;
     const batch = await createBatch(actor, { id, classId: params.id, kind: "survey" }, now);
-    await openSurveys(actor, batch.targets, window, now);
+    await insertSentRecords(surveys, actor, batch.targets, window, now);
     return getBatch(batch.id);
   }),
 

@@ -1,11 +1,10 @@
 import type { SurveyAnswerValues } from "@waymark/contract/screen-time";
-import { getSurveyState, type SurveyWindow } from "@waymark/contract/surveys";
+import { getSurveyState } from "@waymark/contract/surveys";
 
-import { surveyAnswers, surveys } from "../../db/schema/surveys";
+import { surveyAnswers } from "../../db/schema/surveys";
 import { type Actor, db } from "../../db/scope";
 import { defineError, HttpError } from "../../http/errors";
 import { requireRow } from "../../http/records";
-import { buildResendClause, type SendTarget } from "../family/sent-records";
 import { getSurvey } from "./surveys.queries";
 
 const SURVEY_NOT_OPEN_YET = defineError(422, "survey_not_open_yet", {
@@ -17,18 +16,6 @@ const SURVEY_CLOSED = defineError(422, "survey_closed", {
   en: "This survey has closed.",
   tr: "Bu anket kapandı.",
 });
-
-export async function openSurveys(
-  { id: authorId, schoolId }: Actor,
-  targets: SendTarget[],
-  window: SurveyWindow,
-  createdAt: Date,
-): Promise<void> {
-  await db
-    .insert(surveys)
-    .values(targets.map((target) => ({ ...window, ...target, authorId, schoolId, createdAt })))
-    .onConflictDoUpdate(buildResendClause(surveys, targets, window));
-}
 
 /** Stores the actor's answer, replacing an earlier one, and returns it. */
 export async function answerSurvey(

@@ -11,7 +11,7 @@ import {
   LATEST_RECORD_COUNT,
   maskCaseId,
   studentUsers,
-} from "../family/sent-records";
+} from "../family/sent-records.queries";
 
 const selectTasks = () =>
   db

@@ -8,9 +8,10 @@ import { defineRoute } from "../../http/route";
 import { rethrowCaseViolation } from "../cases/cases.errors";
 import { getBatch } from "../family/batches.queries";
 import { createBatch } from "../family/batches.service";
+import { insertSentRecords } from "../family/sent-records.service";
 import { requireStudent } from "../students/students.queries";
 import { getTask, listTasks } from "./tasks.queries";
-import { sendTasks, updateTask } from "./tasks.service";
+import { updateTask } from "./tasks.service";
 
 export const taskRoutes = [
   defineRoute(taskEndpoints.listTasks, async ({ params, query }) => {
@@ -22,14 +23,16 @@ export const taskRoutes = [
 
   defineRoute(taskEndpoints.createTask, async ({ actor, body, now }) => {
     const { id = randomUUID(), studentId, caseId, ...content } = body;
-    await sendTasks(actor, [{ id, studentId, caseId }], content, now).catch(rethrowCaseViolation);
+    await insertSentRecords(tasks, actor, [{ id, studentId, caseId }], content, now).catch(
+      rethrowCaseViolation,
+    );
     return getTask(id);
   }),
 
   defineRoute(taskEndpoints.createClassTasks, async ({ actor, params, body, now }) => {
     const { id, ...content } = body;
     const batch = await createBatch(actor, { id, classId: params.id, kind: "task" }, now);
-    await sendTasks(actor, batch.targets, content, now);
+    await insertSentRecords(tasks, actor, batch.targets, content, now);
     return getBatch(batch.id);
   }),
 

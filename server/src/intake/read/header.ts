@@ -10,6 +10,13 @@ export interface HeaderCandidate {
   matchCount: number;
 }
 
+/** Each row is checked against every column, so an unlimited count would take quadratic time. */
+export function assertColumnCount(fileName: string, columns: string[]): void {
+  if (columns.length > MAX_COLUMN_COUNT) {
+    throw createFileError(fileName, `it has more than the limit of ${MAX_COLUMN_COUNT} columns`);
+  }
+}
+
 /** Finds the line that names the most of `knownColumns`. Any lines above it are a title. */
 export function findHeader(lines: string[][], knownColumns: readonly string[]): HeaderCandidate {
   const knownNames = new Set(knownColumns.map(foldName));
@@ -41,9 +48,7 @@ export function nameColumns(
     (cell) => knownColumns.find((name) => foldName(name) === foldName(cell)) ?? toSnakeCase(cell),
   );
   const names = columns.filter(Boolean);
-  if (names.length > MAX_COLUMN_COUNT) {
-    throw createFileError(fileName, `it has more than the limit of ${MAX_COLUMN_COUNT} columns`);
-  }
+  assertColumnCount(fileName, names);
   const column = names.find((name, index) => names.indexOf(name) !== index);
   if (column) {
     throw new ImportError([{ fileName, rowNumber, column, cause: "the header has it twice" }]);

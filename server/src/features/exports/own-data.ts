@@ -10,10 +10,10 @@ import { surveyAnswers } from "../../db/schema/surveys";
 import { tasks } from "../../db/schema/tasks";
 import { type Actor, db } from "../../db/scope";
 import { getMe } from "../me/me.queries";
+import { listDevices } from "../privacy/devices.queries";
 import { listResults } from "../students/results.queries";
 import { listRiskHistory } from "../students/risk.queries";
 import { listStudents, requireStudent } from "../students/students.queries";
-import { listDevices } from "./devices.queries";
 
 async function collectStudentRecords({ id }: Actor) {
   return {
