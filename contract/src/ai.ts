@@ -10,7 +10,6 @@ export const AI_SCORE_NAMES = [
   "grades",
   "risk",
 ] as const;
-export type AiScoreName = (typeof AI_SCORE_NAMES)[number];
 
 /** All that the AI service learns about a student. It is the whole payload of a plan request. */
 export const anonymousStudentSchema = z.strictObject({

@@ -11,6 +11,7 @@ import {
   idSchema,
   MAX_NOTE_LENGTH,
   MAX_TITLE_LENGTH,
+  recipientIdsSchema,
   timestampSchema,
 } from "./common";
 import { defineEndpoints } from "./endpoint";
@@ -18,8 +19,6 @@ import { linkedParentSchema } from "./parents";
 
 export const ALERT_KINDS = ["recommendation", "warning"] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
-
-const MAX_RECIPIENT_COUNT = 20;
 
 const receiptFields = {
   readAt: timestampSchema.nullable(),
@@ -54,7 +53,7 @@ export type AlertContent = z.infer<typeof alertContentSchema>;
 
 export const addressedAlertSchema = alertContentSchema.extend({
   /** Defaults to every linked parent. */
-  recipientIds: z.array(idSchema).min(1).max(MAX_RECIPIENT_COUNT).optional(),
+  recipientIds: recipientIdsSchema.optional(),
 });
 export type AddressedAlert = z.infer<typeof addressedAlertSchema>;
 

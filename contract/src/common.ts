@@ -13,10 +13,12 @@ export function isStaffRole(role: Role): role is (typeof STAFF_ROLES)[number] {
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 5_000;
 export const MAX_DOCUMENT_LENGTH = 50_000;
+const MAX_RECIPIENT_COUNT = 20;
 
 /** In lower case, as PostgreSQL returns it, so that ids can be compared as strings. */
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
+export const recipientIdsSchema = z.array(idSchema).min(1).max(MAX_RECIPIENT_COUNT);
 
 /** A calendar date, `YYYY-MM-DD`. It has no time zone and is never converted to one. */
 export const dateSchema = z.iso.date();

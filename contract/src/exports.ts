@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { dateSchema, fileSchema, idParamsSchema, ROLES } from "./common";
 import { defineEndpoints } from "./endpoint";
-import { withMessage } from "./validation";
+import { DATE_ORDER_MESSAGE, withMessage } from "./validation";
 
 const MAX_RANGE_DAYS = 366;
 const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
@@ -10,13 +10,7 @@ const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
 /** Both dates are inclusive, in the school's time zone. */
 export const dateRangeSchema = z
   .object({ from: dateSchema, to: dateSchema })
-  .refine(
-    ({ from, to }) => from <= to,
-    withMessage(
-      { en: "The last day can't be before the first.", tr: "Son gün ilk günden önce olamaz." },
-      ["to"],
-    ),
-  )
+  .refine(({ from, to }) => from <= to, withMessage(DATE_ORDER_MESSAGE, ["to"]))
   .refine(
     ({ from, to }) => Date.parse(to) - Date.parse(from) < MAX_RANGE_DAYS * DAY_MILLISECONDS,
     withMessage({ en: "Choose at most one year.", tr: "En fazla bir yıl seçin." }, ["to"]),

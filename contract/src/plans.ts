@@ -28,7 +28,7 @@ export type ReviewOutcome = (typeof REVIEW_OUTCOMES)[number];
 /** With the `u` flag this matches only an unpaired surrogate, which `jsonb` cannot store. */
 const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
 
-export const interventionSchema = z.object({
+const interventionSchema = z.object({
   text: createTextSchema(MAX_INTERVENTION_LENGTH)
     .min(1)
     .refine((text) => !LONE_SURROGATE.test(text)),
@@ -49,7 +49,6 @@ export const planContentSchema = z.object({
   interventions: z.array(interventionSchema).max(MAX_INTERVENTION_COUNT),
   reviewDate: dateSchema,
 });
-export type PlanContent = z.infer<typeof planContentSchema>;
 
 const newPlanSchema = planContentSchema.extend({ ...createFields, studentId: idSchema });
 export type NewPlan = z.infer<typeof newPlanSchema>;

@@ -12,15 +12,14 @@ import {
   MAX_DOCUMENT_LENGTH,
   MAX_TITLE_LENGTH,
   ROLES,
+  recipientIdsSchema,
   timestampSchema,
 } from "./common";
 import { defineEndpoints } from "./endpoint";
 
 export const REPORT_STATUSES = ["draft", "final"] as const;
 
-const MAX_RECIPIENT_COUNT = 20;
-
-export const reportSchema = z.object({
+const reportSchema = z.object({
   id: idSchema,
   studentId: idSchema,
   title: z.string(),
@@ -77,7 +76,7 @@ const reportEditSchema = reportFieldsSchema.partial().extend(editFields);
 export type ReportEdit = z.infer<typeof reportEditSchema>;
 
 export const reportRecipientsSchema = z.object({
-  recipientIds: z.array(idSchema).min(1).max(MAX_RECIPIENT_COUNT),
+  recipientIds: recipientIdsSchema,
 });
 
 export const reportEndpoints = defineEndpoints({

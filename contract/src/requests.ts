@@ -14,7 +14,7 @@ import {
 import { defineEndpoints } from "./endpoint";
 import { studentSchema } from "./students";
 
-export const REQUEST_STATUSES = ["waiting", "planned", "done"] as const;
+const REQUEST_STATUSES = ["waiting", "planned", "done"] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 /** A student's or parent's request for a meeting, or a teacher's referral. */

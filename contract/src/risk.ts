@@ -16,10 +16,10 @@ export type RiskInputName = (typeof RISK_INPUT_NAMES)[number];
 
 export const ATTENDANCE_TARGET = 90;
 export const ATTENDANCE_CRITICAL = 80;
-export const FALL_THRESHOLD = 10;
+const FALL_THRESHOLD = 10;
 
 /** Each input is 0–100, with grades as a percentage of the school's scale. Null is unknown. */
-export const riskInputsSchema = z.object({
+const riskInputsSchema = z.object({
   attendance: z.number().nullable(),
   gradeAvg: z.number().nullable(),
   selAvg: z.number().nullable(),

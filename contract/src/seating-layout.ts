@@ -11,7 +11,7 @@ import {
   type SeatingRule,
   seatingRuleSchema,
 } from "./seating-rules";
-import { withMessage } from "./validation";
+import { areDistinct, withMessage } from "./validation";
 
 export const MAX_RULE_COUNT = 300;
 
@@ -29,8 +29,6 @@ export const layoutFields = {
   rules: z.array(seatingRuleSchema).max(MAX_RULE_COUNT),
 };
 export type Layout = z.infer<z.ZodObject<typeof layoutFields>>;
-
-const areDistinct = (values: string[]) => new Set(values).size === values.length;
 
 export const layoutChecks = [
   z.refine<Layout>(

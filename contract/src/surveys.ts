@@ -13,17 +13,14 @@ import {
 import { defineEndpoints } from "./endpoint";
 import { linkedParentSchema } from "./parents";
 import { hoursByCategorySchema, surveyAnswerInputSchema } from "./screen-time";
-import { withMessage } from "./validation";
+import { DATE_ORDER_MESSAGE, withMessage } from "./validation";
 
 /** Both dates are inclusive, in the school's time zone. */
 export const surveyWindowSchema = z
   .object({ openFrom: dateSchema, openTo: dateSchema })
   .refine(
     ({ openFrom, openTo }) => openFrom <= openTo,
-    withMessage(
-      { en: "The last day can't be before the first.", tr: "Son gün ilk günden önce olamaz." },
-      ["openTo"],
-    ),
+    withMessage(DATE_ORDER_MESSAGE, ["openTo"]),
   );
 export type SurveyWindow = z.infer<typeof surveyWindowSchema>;
 

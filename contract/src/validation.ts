@@ -5,9 +5,18 @@ import type { Locale, LocalisedText } from "./locale";
 const REQUIRED: LocalisedText = { en: "This is required.", tr: "Bu alan zorunludur." };
 const INVALID: LocalisedText = { en: "This value isn't valid.", tr: "Bu değer geçerli değil." };
 
+export const DATE_ORDER_MESSAGE: LocalisedText = {
+  en: "The last day can't be before the first.",
+  tr: "Son gün ilk günden önce olamaz.",
+};
+
 /** Options for `refine` that carry the rule's message in every locale. */
 export function withMessage(message: LocalisedText, path: PropertyKey[] = []) {
   return { params: { message }, path };
+}
+
+export function areDistinct(values: unknown[]): boolean {
+  return new Set(values).size === values.length;
 }
 
 function describeTooSmall(origin: string, minimum: string): LocalisedText {

@@ -11,6 +11,7 @@ import { careerRoutes } from "./careers/careers.routes";
 import { caseRoutes } from "./cases/cases.routes";
 import { classRoutes } from "./classes/classes.routes";
 import { createExportRoutes } from "./exports/exports.routes";
+import { batchRoutes } from "./family/batches.routes";
 import { familyRoutes } from "./family/family.routes";
 import { meRoutes } from "./me/me.routes";
 import { meetingRoutes } from "./meetings/meetings.routes";
@@ -48,6 +49,7 @@ export function createRoutes({
     ...reportRoutes,
     ...classRoutes,
     ...familyRoutes,
+    ...batchRoutes,
     ...caseRoutes,
     ...meetingRoutes,
     ...actionItemRoutes,

@@ -25,7 +25,9 @@ export function createRateLimiter(counter: RateCounter, limit: number) {
   return async (key: string) => assertWithinLimit(await counter.incrementCount(key), limit);
 }
 
-function toUsage(result: { consumedPoints: number; msBeforeNext: number } | null): WindowUsage {
+function getWindowUsage(
+  result: { consumedPoints: number; msBeforeNext: number } | null,
+): WindowUsage {
   return {
     count: result?.consumedPoints ?? 0,
     retryAfterSeconds: Math.ceil((result?.msBeforeNext ?? 0) / 1000),
@@ -46,8 +48,8 @@ export function createRateCounterFactory(ownerDb: OwnerDb): RateCounterFactory {
       points: Number.MAX_SAFE_INTEGER,
     });
     return {
-      incrementCount: async (key) => toUsage(await store.penalty(key)),
-      getCount: async (key) => toUsage(await store.get(key)),
+      incrementCount: async (key) => getWindowUsage(await store.penalty(key)),
+      getCount: async (key) => getWindowUsage(await store.get(key)),
     };
   };
 }

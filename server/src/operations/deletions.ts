@@ -3,11 +3,11 @@ import { and, eq } from "drizzle-orm";
 import type { OwnerDb, OwnerTransaction } from "../db/connect";
 import { alertRecipients } from "../db/schema/alerts";
 import { sessions, signInStates } from "../db/schema/auth";
-import { enrolments, parentLinks, schools, studentProfiles, users } from "../db/schema/people";
+import { enrolments, parentLinks, studentProfiles, users } from "../db/schema/people";
 import { reportShares } from "../db/schema/reports";
 import { meetingRequests } from "../db/schema/requests";
 import { surveyAnswers } from "../db/schema/surveys";
-import { getDeletionDeadline } from "../features/privacy/deletion-deadline";
+import { listPendingDeletions } from "../features/privacy/pending-deletions";
 import { LOCK_ROSTER_SQL } from "../intake/run-import";
 import { OperatorError } from "../operator-error";
 
@@ -26,24 +26,10 @@ const ERASED_REFERENCES = [
   reportShares.recipientId,
 ];
 
-/** Pending requests, the most urgent first. `personId` and `schoolId` are the platform's ids. */
+/** The pending requests, as the platform and the operator see them. */
 export async function listDeletions(ownerDb: OwnerDb, now: Date) {
-  const rows = await ownerDb
-    .select({
-      personId: users.platformId,
-      schoolId: schools.platformId,
-      role: users.role,
-      requestedAt: users.deletionRequestedAt,
-      timeZone: schools.timeZone,
-    })
-    .from(users)
-    .innerJoin(schools, eq(schools.id, users.schoolId))
-    .where(eq(users.deletionStatus, "pending"))
-    .orderBy(users.deletionRequestedAt);
-  return rows.map(({ timeZone, ...row }) => {
-    const requestedAt = row.requestedAt ?? now;
-    return { ...row, requestedAt, ...getDeletionDeadline(requestedAt, now, timeZone) };
-  });
+  const requests = await listPendingDeletions(ownerDb, now);
+  return requests.map(({ userId, schoolEmail, ...request }) => request);
 }
 
 async function resolvePendingRequest(

@@ -1,12 +1,12 @@
 import type { SeatingPayload } from "@waymark/contract/ai";
 import { suggestionSchema } from "@waymark/contract/plans";
+import { getDeskKey } from "@waymark/contract/seating-layout";
+import { areDistinct } from "@waymark/contract/validation";
 import * as z from "zod";
 
 const MAX_SUGGESTION_COUNT = 10;
 
 export const suggestionsReplySchema = z.array(suggestionSchema).min(1).max(MAX_SUGGESTION_COUNT);
-
-const areDistinct = (values: unknown[]) => new Set(values).size === values.length;
 
 /** Accepts only a layout that gives each key in the payload its own seat on the grid. */
 export function createSeatingReplySchema({ rows, cols, students }: SeatingPayload) {
@@ -20,6 +20,6 @@ export function createSeatingReplySchema({ rows, cols, students }: SeatingPayloa
       .array(seatSchema)
       .length(students.length)
       .refine((seats) => areDistinct(seats.map((seat) => seat.key)))
-      .refine((seats) => areDistinct(seats.map((seat) => seat.row * cols + seat.col))),
+      .refine((seats) => areDistinct(seats.map(getDeskKey))),
   });
 }

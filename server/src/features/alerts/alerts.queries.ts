@@ -5,16 +5,15 @@ import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import { alertRecipients, alerts } from "../../db/schema/alerts";
 import { users } from "../../db/schema/people";
 import { db } from "../../db/scope";
+import { authorUsers, studentUsers } from "../../db/user-aliases";
 import { buildPage, buildPageClauses } from "../../http/pagination";
 import { requireRow } from "../../http/records";
 import {
-  authorUsers,
   buildSentRecordColumns,
   formatIsoTimestamp,
   isAboutLinkedChild,
   LATEST_RECORD_COUNT,
   maskCaseId,
-  studentUsers,
 } from "../family/sent-records.queries";
 
 const isRecipientOfAlert = eq(alertRecipients.alertId, alerts.id);

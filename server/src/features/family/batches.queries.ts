@@ -3,12 +3,13 @@ import { unionAll } from "drizzle-orm/pg-core";
 
 import { alertRecipients, alerts } from "../../db/schema/alerts";
 import { batches } from "../../db/schema/batches";
-import { classes, enrolments, users } from "../../db/schema/people";
+import { classes, users } from "../../db/schema/people";
 import { surveys } from "../../db/schema/surveys";
 import { tasks } from "../../db/schema/tasks";
 import { db } from "../../db/scope";
 import { buildPage, buildPageClauses } from "../../http/pagination";
 import { requireRow } from "../../http/records";
+import { listEnrolledStudents } from "../enrolments/enrolments.queries";
 import { answerCount } from "../surveys/surveys.queries";
 
 const acknowledgementCount = db.$count(
@@ -86,15 +87,6 @@ export async function listBatches(classId: string, cursor: string | undefined) {
   return buildPage(rows, (batch) => batch.createdAt);
 }
 
-export function listClassStudents(classId: string) {
-  return db
-    .select({ id: users.id, displayName: users.displayName })
-    .from(enrolments)
-    .innerJoin(users, eq(users.id, enrolments.userId))
-    .where(and(eq(enrolments.classId, classId), eq(users.role, "student"), eq(users.active, true)))
-    .orderBy(users.id);
-}
-
 function listOutcomes(batchId: string) {
   return db
     .select({
@@ -112,7 +104,7 @@ export async function getBatch(batchId: string) {
   const batch = requireRow(await selectBatches().where(eq(batches.id, batchId)));
   const [outcomes, classStudents] = await Promise.all([
     listOutcomes(batchId),
-    listClassStudents(batch.classId),
+    listEnrolledStudents(batch.classId),
   ]);
   const reachedStudentIds = new Set(outcomes.map((outcome) => outcome.id));
   const studentsWithoutRecord = classStudents

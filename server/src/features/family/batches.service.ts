@@ -5,15 +5,9 @@ import { and, eq } from "drizzle-orm";
 
 import { batches } from "../../db/schema/batches";
 import { type Actor, db } from "../../db/scope";
-import { defineError, HttpError } from "../../http/errors";
 import { requireRow } from "../../http/records";
-import { listClassStudents } from "./batches.queries";
+import { assertClassNotEmpty, listEnrolledStudents } from "../enrolments/enrolments.queries";
 import type { SendTarget } from "./sent-records.service";
-
-const CLASS_EMPTY = defineError(422, "class_empty", {
-  en: "This class has no students.",
-  tr: "Bu sınıfta öğrenci yok.",
-});
 
 interface NewBatch {
   id: string | undefined;
@@ -39,7 +33,7 @@ export async function createBatch(
       .where(and(eq(batches.id, batchId), eq(batches.classId, classId), eq(batches.kind, kind))),
   );
 
-  const students = await listClassStudents(classId);
-  if (students.length === 0) throw new HttpError(CLASS_EMPTY);
+  const students = await listEnrolledStudents(classId);
+  assertClassNotEmpty(students);
   return { id: batchId, targets: students.map((student) => ({ studentId: student.id, batchId })) };
 }

@@ -9,7 +9,6 @@ import { listLatestReports } from "../reports/reports.queries";
 import { listRiskHistory } from "../students/risk.queries";
 import { listStudents, requireStudent } from "../students/students.queries";
 import { findUnansweredSurvey } from "../surveys/surveys.queries";
-import { batchRoutes } from "./batches.routes";
 import { listLinkedParents } from "./parents.queries";
 
 async function summariseChild(actor: Actor, child: Student) {
@@ -37,6 +36,4 @@ export const familyRoutes = [
     ]);
     return buildSinglePage(parents);
   }),
-
-  ...batchRoutes,
 ];

@@ -1,21 +1,18 @@
 import { and, isNull, type SQL, sql } from "drizzle-orm";
-import { alias, type AnyPgColumn } from "drizzle-orm/pg-core";
+import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
 import { isActingUser, isCounsellorOf, matchAll, matchAny } from "../../db/policies";
 import type { alerts } from "../../db/schema/alerts";
 import { cases } from "../../db/schema/cases";
-import { users } from "../../db/schema/people";
 import type { surveys } from "../../db/schema/surveys";
 import type { tasks } from "../../db/schema/tasks";
+import { studentUsers } from "../../db/user-aliases";
 import { isLinkedChild } from "./parents.queries";
 
 export type SentRecordTable = typeof tasks | typeof alerts | typeof surveys;
 
 /** The number of records of each kind on a profile or a parent's home screen. */
 export const LATEST_RECORD_COUNT = 3;
-
-export const studentUsers = alias(users, "student_users");
-export const authorUsers = alias(users, "author_users");
 
 function isOutsideClosedCase(caseId: AnyPgColumn): SQL {
   return matchAny(

@@ -1,15 +1,13 @@
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
 
 import { cases, meetings } from "../../db/schema/cases";
 import { classes, studentProfiles, users } from "../../db/schema/people";
 import { type Actor, db } from "../../db/scope";
+import { authorUsers } from "../../db/user-aliases";
 import { buildPage, buildPageClauses } from "../../http/pagination";
 import { requireRow } from "../../http/records";
 
 const LATEST_MEETING_COUNT = 3;
-
-const authors = alias(users, "authors");
 
 const summaryColumns = {
   id: meetings.id,
@@ -22,7 +20,7 @@ const summaryColumns = {
     .where(eq(studentProfiles.userId, meetings.studentId))})`,
   caseId: meetings.caseId,
   authorId: meetings.authorId,
-  authorName: authors.displayName,
+  authorName: authorUsers.displayName,
   at: meetings.at,
   durationMinutes: meetings.durationMinutes,
   topic: meetings.topic,
@@ -34,7 +32,7 @@ const selectSummaries = () =>
     .select(summaryColumns)
     .from(meetings)
     .innerJoin(users, eq(users.id, meetings.studentId))
-    .innerJoin(authors, eq(authors.id, meetings.authorId));
+    .innerJoin(authorUsers, eq(authorUsers.id, meetings.authorId));
 
 const selectMeetings = (actor: Actor, condition: SQL) =>
   db
@@ -46,7 +44,7 @@ const selectMeetings = (actor: Actor, condition: SQL) =>
     })
     .from(meetings)
     .innerJoin(users, eq(users.id, meetings.studentId))
-    .innerJoin(authors, eq(authors.id, meetings.authorId))
+    .innerJoin(authorUsers, eq(authorUsers.id, meetings.authorId))
     .leftJoin(cases, eq(cases.id, meetings.caseId))
     .where(condition)
     .orderBy(desc(meetings.at));

@@ -1,14 +1,12 @@
 import type { PlanStatus, PlanSummary } from "@waymark/contract/plans";
 import { and, asc, desc, eq, type SQL, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
 
 import { classes, enrolments, studentProfiles, users } from "../../db/schema/people";
 import { supportPlans } from "../../db/schema/plans";
 import { type Actor, db } from "../../db/scope";
+import { authorUsers } from "../../db/user-aliases";
 
 const GOALS_PREVIEW_LENGTH = 160;
-
-const authors = alias(users, "authors");
 
 const isPlanDue = ({ today }: Actor) =>
   sql<boolean>`(${supportPlans.status} = 'active' and ${supportPlans.reviewDate} <= ${today})`;
@@ -22,7 +20,7 @@ export function selectPlanSummaries(actor: Actor, condition: SQL | undefined) {
       studentName: users.displayName,
       className: classes.name,
       authorId: supportPlans.authorId,
-      authorName: authors.displayName,
+      authorName: authorUsers.displayName,
       goals: sql<string>`left(${supportPlans.goals}, ${GOALS_PREVIEW_LENGTH})`,
       status: supportPlans.status,
       reviewDate: supportPlans.reviewDate,
@@ -30,7 +28,7 @@ export function selectPlanSummaries(actor: Actor, condition: SQL | undefined) {
     })
     .from(supportPlans)
     .innerJoin(users, eq(users.id, supportPlans.studentId))
-    .innerJoin(authors, eq(authors.id, supportPlans.authorId))
+    .innerJoin(authorUsers, eq(authorUsers.id, supportPlans.authorId))
     .innerJoin(studentProfiles, eq(studentProfiles.userId, supportPlans.studentId))
     .leftJoin(classes, eq(classes.id, studentProfiles.classId))
     .where(and(eq(supportPlans.schoolId, actor.schoolId), condition));

@@ -1,17 +1,15 @@
 import type { ReportSummary } from "@waymark/contract/reports";
 import { and, desc, eq, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
 
 import { cases } from "../../db/schema/cases";
 import { users } from "../../db/schema/people";
 import { reports, reportShares } from "../../db/schema/reports";
 import { type Actor, db } from "../../db/scope";
+import { authorUsers } from "../../db/user-aliases";
 import { buildPage, buildPageClauses } from "../../http/pagination";
 import { requireRow } from "../../http/records";
 
 const LATEST_REPORT_COUNT = 3;
-
-const authors = alias(users, "authors");
 
 const getSummaryColumns = ({ timeZone }: Actor) => ({
   id: reports.id,
@@ -54,7 +52,7 @@ export async function getReport(actor: Actor, reportId: string) {
       .select({
         ...getReportColumns(actor),
         studentName: users.displayName,
-        authorName: authors.displayName,
+        authorName: authorUsers.displayName,
         version: reports.version,
         // Read through `cases`, so that its policy hides the id from the family.
         caseId: cases.id,
@@ -62,7 +60,7 @@ export async function getReport(actor: Actor, reportId: string) {
       })
       .from(reports)
       .innerJoin(users, eq(users.id, reports.studentId))
-      .leftJoin(authors, eq(authors.id, reports.authorId))
+      .leftJoin(authorUsers, eq(authorUsers.id, reports.authorId))
       .leftJoin(cases, eq(cases.id, reports.caseId))
       .where(eq(reports.id, reportId)),
   );
@@ -78,14 +76,14 @@ export function listCaseReports(actor: Actor, caseId: string) {
   return db
     .select({
       ...getReportColumns(actor),
-      authorName: authors.displayName,
+      authorName: authorUsers.displayName,
       finalisedAt: reports.finalisedAt,
       countsForClosing: sql<boolean>`${reports.caseOpeningNumber} is not distinct from ${cases.openingNumber}`,
       isShared: sql<boolean>`exists (select from ${reportShares} where ${reportShares.reportId} = ${reports.id})`,
     })
     .from(reports)
     .innerJoin(cases, eq(cases.id, reports.caseId))
-    .leftJoin(authors, eq(authors.id, reports.authorId))
+    .leftJoin(authorUsers, eq(authorUsers.id, reports.authorId))
     .where(eq(reports.caseId, caseId))
     .orderBy(desc(reports.createdAt));
 }

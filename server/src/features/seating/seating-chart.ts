@@ -3,7 +3,7 @@ import type { Locale, LocalisedText } from "@waymark/contract/locale";
 import { findSeatAt, type Grid, listDesks, type Seat } from "@waymark/contract/seating-layout";
 
 import { PDF_FONTS, renderPdf } from "../../documents/pdf";
-import type { Roster } from "./roster.queries";
+import type { Roster } from "./roster";
 
 const TITLE: LocalisedText = { en: "Seating chart", tr: "Oturma planı" };
 const FRONT_LABEL: LocalisedText = { en: "Front of the room", tr: "Sınıfın önü" };

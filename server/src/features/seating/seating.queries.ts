@@ -8,7 +8,8 @@ import { seatingPlans, seatingRules, seatingSeats } from "../../db/schema/seatin
 import { type Actor, db } from "../../db/scope";
 import { buildPage, buildPageClauses } from "../../http/pagination";
 import { insertVersioned, requireRow, updateVersioned } from "../../http/records";
-import { listRosterStudents, requireRoster } from "./roster.queries";
+import { listEnrolledStudents } from "../enrolments/enrolments.queries";
+import { requireRoster } from "./roster";
 
 interface PlanKey {
   planId: string;
@@ -36,7 +37,7 @@ async function requireSummary(planId: string) {
   return requireRow(await selectSummaries().where(eq(seatingPlans.id, planId)));
 }
 
-function toRule({
+function parseRuleRow({
   studentId,
   secondStudentId,
   ...columns
@@ -85,7 +86,7 @@ export async function listSeatingPlans(actor: Actor, cursor: string | undefined)
 export async function getSeatingPlan(planId: string) {
   const summary = await requireSummary(planId);
   const [students, seats, ruleRows] = await Promise.all([
-    listRosterStudents(summary.classId),
+    listEnrolledStudents(summary.classId),
     db
       .select({ row: seatingSeats.row, col: seatingSeats.col, studentId: seatingSeats.studentId })
       .from(seatingSeats)
@@ -97,7 +98,7 @@ export async function getSeatingPlan(planId: string) {
       .where(eq(seatingRules.planId, planId))
       .orderBy(seatingRules.position),
   ]);
-  const layout = pruneLayout({ ...summary, seats, rules: ruleRows.map(toRule) }, students);
+  const layout = pruneLayout({ ...summary, seats, rules: ruleRows.map(parseRuleRow) }, students);
   return { ...summary, ...layout, students };
 }
 

@@ -6,7 +6,7 @@ import { deleteRecord } from "../../http/records";
 import { defineRoute, defineUnscopedRoute, type Route } from "../../http/route";
 import type { AiBoundary } from "../ai/ai-boundary";
 import { listStudentScores } from "../ai/scores.queries";
-import { requireRoster } from "./roster.queries";
+import { requireRoster } from "./roster";
 import { arrangeSeats } from "./search";
 import { renderSeatingChart } from "./seating-chart";
 import {

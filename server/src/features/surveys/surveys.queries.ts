@@ -5,6 +5,7 @@ import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import { users } from "../../db/schema/people";
 import { surveyAnswers, surveys } from "../../db/schema/surveys";
 import { db } from "../../db/scope";
+import { studentUsers } from "../../db/user-aliases";
 import { buildPage, buildPageClauses } from "../../http/pagination";
 import { requireRow } from "../../http/records";
 import { listLinkedParents } from "../family/parents.queries";
@@ -13,7 +14,6 @@ import {
   formatIsoTimestamp,
   isAboutLinkedChild,
   LATEST_RECORD_COUNT,
-  studentUsers,
 } from "../family/sent-records.queries";
 
 const isAnswerToSurvey = eq(surveyAnswers.surveyId, surveys.id);
@@ -76,16 +76,16 @@ const unansweredSurveyQuery = db
   .limit(1)
   .prepare("unanswered_survey");
 
-const averageHours = (hours: AnyPgColumn) => sql`round(avg(${hours}), 2)`.mapWith(Number);
+const selectMeanHours = (hours: AnyPgColumn) => sql`round(avg(${hours}), 2)`.mapWith(Number);
 
 const screenTimeHistoryQuery = db
   .select({
     date: surveys.openFrom,
     hoursByCategory: {
-      games: averageHours(surveyAnswers.games),
-      social: averageHours(surveyAnswers.social),
-      video: averageHours(surveyAnswers.video),
-      study: averageHours(surveyAnswers.study),
+      games: selectMeanHours(surveyAnswers.games),
+      social: selectMeanHours(surveyAnswers.social),
+      video: selectMeanHours(surveyAnswers.video),
+      study: selectMeanHours(surveyAnswers.study),
     },
   })
   .from(surveys)

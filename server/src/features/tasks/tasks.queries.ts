@@ -3,14 +3,13 @@ import { and, desc, eq, sql } from "drizzle-orm";
 
 import { tasks } from "../../db/schema/tasks";
 import { db } from "../../db/scope";
+import { authorUsers, studentUsers } from "../../db/user-aliases";
 import { buildPage, buildPageClauses, buildSinglePage } from "../../http/pagination";
 import { requireRow } from "../../http/records";
 import {
-  authorUsers,
   buildSentRecordColumns,
   LATEST_RECORD_COUNT,
   maskCaseId,
-  studentUsers,
 } from "../family/sent-records.queries";
 
 const selectTasks = () =>

@@ -1,4 +1,4 @@
-import type { Role } from "@waymark/contract/common";
+import { isStaffRole, type Role } from "@waymark/contract/common";
 import { eq, sql } from "drizzle-orm";
 
 import type { OwnerDb } from "../../db/connect";
@@ -9,7 +9,7 @@ export type PersonIdResolver = (account: Account) => string;
 
 /** A teacher who becomes a counsellor keeps their account. */
 function buildQualifier({ role, schoolId }: { role: Role; schoolId: string }): string {
-  return `${role === "teacher" || role === "counsellor" ? "staff" : role}@${schoolId}`;
+  return `${isStaffRole(role) ? "staff" : role}@${schoolId}`;
 }
 
 /**

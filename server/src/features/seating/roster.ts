@@ -1,29 +1,19 @@
 import type { ClassLayout, RosterStudent } from "@waymark/contract/seating";
 import { listUsableDesks } from "@waymark/contract/seating-layout";
-import { and, eq, sql } from "drizzle-orm";
 
-import { enrolments, studentProfiles, users } from "../../db/schema/people";
-import { db } from "../../db/scope";
-import { ACCESS_DENIED, HttpError } from "../../http/errors";
+import { ACCESS_DENIED, defineError, HttpError } from "../../http/errors";
 import { requireClass } from "../classes/classes.queries";
-import { CLASS_EMPTY, GRID_TOO_SMALL } from "./seating.errors";
+import { assertClassNotEmpty, listEnrolledStudents } from "../enrolments/enrolments.queries";
+
+const GRID_TOO_SMALL = defineError(422, "grid_too_small", {
+  en: "grid smaller than class",
+  tr: "sıra sayısı sınıf mevcudundan az",
+});
 
 export interface Roster {
   className: string;
   students: RosterStudent[];
   studentIds: string[];
-}
-
-const rosterQuery = db
-  .select({ id: users.id, displayName: users.displayName })
-  .from(enrolments)
-  .innerJoin(studentProfiles, eq(studentProfiles.userId, enrolments.userId))
-  .innerJoin(users, eq(users.id, enrolments.userId))
-  .where(and(eq(enrolments.classId, sql.placeholder("classId")), eq(users.active, true)))
-  .prepare("seating_roster");
-
-export function listRosterStudents(classId: string): Promise<RosterStudent[]> {
-  return rosterQuery.execute({ classId });
 }
 
 /**
@@ -33,7 +23,7 @@ export function listRosterStudents(classId: string): Promise<RosterStudent[]> {
 export async function requireRoster(layout: ClassLayout): Promise<Roster> {
   const [schoolClass, students] = await Promise.all([
     requireClass(layout.classId),
-    listRosterStudents(layout.classId),
+    listEnrolledStudents(layout.classId),
   ]);
   const studentIds = students.map((student) => student.id);
   const namedIds = [
@@ -41,7 +31,7 @@ export async function requireRoster(layout: ClassLayout): Promise<Roster> {
     ...layout.rules.flatMap((rule) => rule.studentIds),
   ];
   if (!namedIds.every((id) => studentIds.includes(id))) throw new HttpError(ACCESS_DENIED);
-  if (students.length === 0) throw new HttpError(CLASS_EMPTY);
+  assertClassNotEmpty(students);
   if (listUsableDesks(layout).length < students.length) throw new HttpError(GRID_TOO_SMALL);
   return { className: schoolClass.name, students, studentIds };
 }
