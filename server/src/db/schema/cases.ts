@@ -36,7 +36,8 @@ import {
 } from "../policies";
 import { referenceStudent, referenceUser } from "./people";
 
-// The lifecycle, the closing rule and the column limits are triggers, in the `cases_rules` migration.
+// The lifecycle, the closing rule and the column limits are triggers, in the `cases_rules` and
+// `former_members_rules` migrations.
 
 export const caseStatusEnum = pgEnum("case_status", CASE_STATUSES);
 export const caseEventKindEnum = pgEnum("case_event_kind", CASE_EVENT_KINDS);
