@@ -185,7 +185,6 @@ test("a final report is shared with one parent, exported and withdrawn", async (
 test("a colleague finds a case and takes it over", async ({ app }) => {
   await app.signIn("secondCounsellor");
   await app.openTab("Cases");
-  await app.openTab("All");
   await app.fillField("Search cases", "defne ayd");
   await app.pressButton(/^Defne Aydın · 10-B, Monitoring.*Elif Şahin$/);
 

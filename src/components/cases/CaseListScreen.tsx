@@ -1,6 +1,5 @@
 import { CASE_STATUSES, type CaseSummary } from "@waymark/contract/cases";
 import { router } from "expo-router";
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCases } from "../../hooks/cases.hooks";
@@ -9,6 +8,7 @@ import { useListFilters } from "../../hooks/useListFilters";
 import { useSearch } from "../../hooks/useSearch";
 import { Button } from "../ui/Button";
 import { ChipGroup } from "../ui/ChipGroup";
+import { Footnote } from "../ui/Footnote";
 import { ListScreen } from "../ui/ListScreen";
 import { SearchBox } from "../ui/SearchBox";
 import { SegmentTabs } from "../ui/SegmentTabs";
@@ -39,14 +39,14 @@ export function CaseListScreen() {
   const userId = useMe().id;
   const read = useCases();
   const [{ status, owner, searchText }, changeFilters] = useListFilters(DEFAULT_FILTERS);
-  const filteredCases = useMemo(
-    () =>
-      read.data?.items
-        .filter((studentCase) => matchesStatus(studentCase, status))
-        .filter((studentCase) => owner === "all" || studentCase.ownerId === userId),
-    [read.data, status, owner, userId],
-  );
-  const shownCases = useSearch(filteredCases, SEARCH_KEYS, searchText);
+  const matches = useSearch(read.data?.items, SEARCH_KEYS, searchText);
+  const filteredMatches = matches
+    .filter((studentCase) => matchesStatus(studentCase, status))
+    .filter((studentCase) => owner === "all" || studentCase.ownerId === userId);
+  // An empty result would suggest that the student has no case, when it is closed or a colleague's.
+  const ignoresFilters =
+    searchText.trim() !== "" && filteredMatches.length === 0 && matches.length > 0;
+  const shownCases = ignoresFilters ? matches : filteredMatches;
 
   return (
     <ListScreen
@@ -80,6 +80,9 @@ export function CaseListScreen() {
             value={status}
             onChange={(value) => changeFilters({ status: value })}
           />
+          {ignoresFilters && (
+            <Footnote icon="information-circle-outline" text={t("cases.outsideFilters")} />
+          )}
         </>
       }
       getKey={(studentCase) => studentCase.id}

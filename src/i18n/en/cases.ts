@@ -24,6 +24,7 @@ export const cases = {
   overdueCount_other: "{{count}} overdue",
   emptyTitle: "No cases.",
   emptyText: "Open a case to keep a student’s meetings, action items and reports in one place.",
+  outsideFilters: "These cases match your search, but not the filters.",
   filteredText: "No case matches these filters.",
   visibility: "Seen only by the guidance unit.",
   owner: "Case owner: {{name}}",

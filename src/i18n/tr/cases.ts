@@ -27,6 +27,7 @@ export const cases: typeof english = {
   emptyTitle: "Vaka yok.",
   emptyText:
     "Bir öğrencinin görüşmelerini, eylem maddelerini ve raporlarını bir arada tutmak için vaka açın.",
+  outsideFilters: "Bu vakalar aramanıza uyuyor, ancak filtrelerin dışında.",
   filteredText: "Bu filtrelere uyan vaka yok.",
   visibility: "Yalnızca rehberlik servisi görür.",
   owner: "Vaka sorumlusu: {{name}}",
