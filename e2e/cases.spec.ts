@@ -86,6 +86,7 @@ test("a case goes from opening to closing through all four roles", async ({ app,
 
   await test.step("the teacher ticks the action item", async () => {
     await app.switchUser("teacher");
+    await app.checkScreen("today-teacher");
     await app.getControl("checkbox", "Seat her near the front").click();
     await expect(app.getText("Marked as done.")).toBeVisible();
   });
@@ -182,7 +183,7 @@ test("a final report is shared with one parent, exported and withdrawn", async (
   await expect(app.getText("Not shared with anyone.")).toBeVisible();
 });
 
-test("a colleague finds a case and takes it over", async ({ app }) => {
+test("a colleague finds a case outside their filters and takes it over", async ({ app }) => {
   await app.signIn("secondCounsellor");
   await app.openTab("Cases");
   await app.fillField("Search cases", "defne ayd");

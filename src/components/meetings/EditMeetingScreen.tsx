@@ -23,6 +23,7 @@ function EditMeetingForm({ meeting }: { meeting: Meeting }) {
       buildRequest={(fields) => ({ params: { id: meeting.id }, body: { ...fields, version } })}
       submitLabel={t("common.save")}
       successMessage={t("meetings.saved")}
+      version={version}
       draftKey={`meeting:${meeting.id}`}
     >
       <MeetingFormFields control={form.control} mode="edit" />

@@ -59,6 +59,7 @@ export function PlanEditor({ studentId, subtitle, plan }: Props) {
       confirmation={hasUnacceptedEdit ? unacceptedEditWarning : undefined}
       submitLabel={t("plans.savePlan")}
       successMessage={t("plans.saved")}
+      version={version}
       draftKey={plan ? `plan:${plan.id}` : `new-plan:${studentId}`}
     >
       <TextField

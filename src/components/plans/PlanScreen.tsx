@@ -25,7 +25,7 @@ export function PlanScreen() {
       subtitle={plan && describePlanStudent(plan)}
       action={isAuthor && buildDeleteAction("plans", deletion, id)}
       footer={
-        isAuthor && (
+        plan?.canReview && (
           <WrapRow>
             {isAuthor && (
               <Button

@@ -2,10 +2,10 @@ import type { AnonymousStudent } from "@waymark/contract/ai";
 import { useState } from "react";
 import { useFieldArray, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
 import { useSuggestInterventions } from "../../hooks/plans.hooks";
 import { showToast } from "../../store/toast.store";
+import { announceText } from "../../utils/announce";
 import type { PlanFormValues } from "./plan-form";
 
 /** The AI suggestions that the author has neither accepted nor dismissed. */
@@ -31,7 +31,7 @@ export function usePendingSuggestions(
       newTexts.map((text) => ({ text, originalText: text })),
       { shouldFocus: false },
     );
-    AccessibilityInfo.announceForAccessibility(t("plans.suggestions.received"));
+    announceText(t("plans.suggestions.received"));
   }
 
   const requestSuggestions = () =>

@@ -23,6 +23,7 @@ function EditReportForm({ report }: { report: ReportDetail }) {
       buildRequest={(fields) => ({ params: { id }, body: { ...fields, version } })}
       submitLabel={t("reports.saveDraft")}
       successMessage={t("reports.saved")}
+      version={version}
       draftKey={`report:${id}`}
     >
       <ReportFormFields control={form.control} />

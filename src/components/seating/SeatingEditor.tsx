@@ -65,6 +65,7 @@ export function SeatingEditor({ classId, className, roster, plan }: Props) {
       buildRequest={() => ({ ...layout, classId, id: plan?.id ?? newId, version })}
       submitLabel={t("seating.save")}
       successMessage={t("seating.saved")}
+      version={version}
       draftKey={`seating:${plan?.id ?? classId}`}
     >
       <SeatingToolbar arrangement={arrangement} canUndo={canUndo} onUndo={undoChange} />
