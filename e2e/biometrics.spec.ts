@@ -10,15 +10,15 @@ async function signInWithBiometricMode(app, mode) {
   await app.signIn("parent");
 }
 
-async function turnOnBiometrics(app) {
-  await signInWithBiometricMode(app, "succeed");
-  await app.checkScreen("biometric-offer");
+async function acceptBiometricOffer(app) {
   await app.pressDialogButton("Turn on");
   await app.getText("Biometric sign-in is on.").waitFor();
 }
 
 test("check 12: a failed biometric prompt leads to the sign-in screen", async ({ app, page }) => {
-  await turnOnBiometrics(app);
+  await signInWithBiometricMode(app, "succeed");
+  await app.checkScreen("biometric-offer");
+  await acceptBiometricOffer(app);
   await setBiometricMode(page, "fail");
 
   await page.reload();
@@ -28,7 +28,8 @@ test("check 12: a failed biometric prompt leads to the sign-in screen", async ({
 });
 
 test("a successful biometric prompt opens the saved session", async ({ app, page }) => {
-  await turnOnBiometrics(app);
+  await signInWithBiometricMode(app, "succeed");
+  await acceptBiometricOffer(app);
   await setBiometricMode(page, "unanswered");
   await page.reload();
   await app.getText("Waymark is locked").waitFor();

@@ -19,8 +19,14 @@ test("check 5: a parent who opens another student's id is denied and gets no dat
   await app.checkScreen("access-denied");
 });
 
-test("a parent opens a child's risk graph from the summary", async ({ app }) => {
+test("a parent of two picks a child and opens that child's risk graph", async ({ app }) => {
   await app.signIn("parent");
+  await expect(app.getText("78%")).toBeVisible();
+  await app.pickOption("Kaan · 8-A");
+  await expect(app.getControl("heading", "More about Kaan")).toBeVisible();
+  await expect(app.getText("78%")).toBeHidden();
+
+  await app.pickOption("Defne · 10-B");
   await expect(app.getText("78%")).toBeVisible();
   await app.checkScreen("parent-home");
 
@@ -28,13 +34,4 @@ test("a parent opens a child's risk graph from the summary", async ({ app }) => 
 
   await app.expectChartDrawn(tones.primary.color);
   await app.checkScreen("child-risk");
-});
-
-test("a parent of two switches between their children", async ({ app }) => {
-  await app.signIn("parent");
-
-  await app.pickOption("Kaan · 8-A");
-
-  await expect(app.getControl("heading", "More about Kaan")).toBeVisible();
-  await expect(app.getText("78%")).toBeHidden();
 });

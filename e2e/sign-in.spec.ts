@@ -66,17 +66,11 @@ test("a new code can be requested after 60 seconds", async ({ app, page, server 
   await expect.poll(() => server.inbox.messages.length).toBe(2);
 });
 
-test("a code from an inactive school says that the school is not active", async ({ app }) => {
+test("the sign-in screen says why no code could be sent", async ({ app, context }) => {
   await app.requestCode(CAST.inactiveSchoolStudent.privacyCode);
-
   await expect(app.getText("school not active")).toBeVisible();
-});
 
-test("signing in offline says that there is no connection", async ({ app, context }) => {
-  await app.getButton("Send code").waitFor();
   await context.setOffline(true);
-
   await app.requestCode(CAST.student.privacyCode);
-
   await expect(app.getText("no connection")).toBeVisible();
 });

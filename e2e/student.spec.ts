@@ -1,7 +1,7 @@
 import { tones } from "../src/theme";
 import { expect, test } from "./support/fixtures";
 
-test("a student reads their personality and a report", async ({ app }) => {
+test("a student reads their test results and a report", async ({ app }) => {
   await app.signIn("student");
   await app.expectChartDrawn(tones.primary.color);
   await app.checkScreen("results");
@@ -11,6 +11,12 @@ test("a student reads their personality and a report", async ({ app }) => {
   await app.checkScreen("trait");
   await app.pressDialogButton("Close");
 
+  await app.openTab("SEL");
+  await expect(app.getButton("Self-awareness, Up 6, 61")).toBeVisible();
+  await app.expectChartDrawn(tones.success.color);
+  await app.checkScreen("sel");
+
+  await app.openTab("Results");
   await app.pressButton("See all: Latest reports");
   await app.checkScreen("reports");
   await app.pressButton(/Term development report/);
@@ -27,15 +33,6 @@ test("a student sees their risk index, its flagged inputs and a next step", asyn
   await expect(app.getText("Under 80%")).toBeVisible();
   await expect(app.getText("lower your index by about 5 points")).toBeVisible();
   await app.checkScreen("risk");
-});
-
-test("a student sees how their SEL scores changed", async ({ app }) => {
-  await app.signIn("student");
-  await app.openTab("SEL");
-
-  await expect(app.getButton("Self-awareness, Up 6, 61")).toBeVisible();
-  await app.expectChartDrawn(tones.success.color);
-  await app.checkScreen("sel");
 });
 
 test("a student with no results is told where tests are taken", async ({ app }) => {
