@@ -1,6 +1,7 @@
 import type { Role } from "@waymark/contract/common";
 import type { Endpoint, RequestOf } from "@waymark/contract/endpoint";
 import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 
 import { alertsApi } from "../api/alerts.api";
 import { careersApi } from "../api/careers.api";
@@ -55,5 +56,7 @@ const TAB_PREFETCHERS: Record<Role, (userId: string) => void> = {
 
 /** Loads the role's tabs when a session opens, so that they work offline without a visit. */
 export function usePrefetch(role: Role, userId: string): void {
-  useEffect(() => TAB_PREFETCHERS[role](userId), [role, userId]);
+  // The server writes some replies in the app's language.
+  const { language } = useTranslation().i18n;
+  useEffect(() => TAB_PREFETCHERS[role](userId), [role, userId, language]);
 }

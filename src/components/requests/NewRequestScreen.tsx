@@ -1,23 +1,21 @@
-import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../hooks/me.hooks";
-import { StudentPicker } from "../students/StudentPicker";
+import { StudentResolver } from "../students/StudentResolver";
 import { RequestForm } from "./RequestForm";
 
 export function NewRequestScreen() {
   const { t } = useTranslation();
   const { id, role } = useMe();
-  const params = useLocalSearchParams<{ studentId?: string; name?: string }>();
-  const studentId = role === "student" ? id : params.studentId;
 
   if (role === "counsellor") return <Redirect href="/requests" />;
-  if (studentId)
-    return <RequestForm senderRole={role} studentId={studentId} studentName={params.name} />;
+  if (role === "student") return <RequestForm senderRole={role} studentId={id} />;
   return (
-    <StudentPicker
-      title={t(`requests.forms.${role}.title`)}
-      onPick={(student) => router.setParams({ studentId: student.id, name: student.displayName })}
-    />
+    <StudentResolver title={t(`requests.forms.${role}.title`)}>
+      {(student) => (
+        <RequestForm senderRole={role} studentId={student.id} studentName={student.displayName} />
+      )}
+    </StudentResolver>
   );
 }

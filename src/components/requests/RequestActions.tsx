@@ -20,6 +20,8 @@ export function RequestActions({ request, onClose }: Props) {
   const { id, student, meetingId, caseId } = request;
   const isOpen = request.status !== "done";
   const params = { studentId: student.id, name: student.displayName, requestId: id };
+  // Closing a case marks its request as done, so an open request's case accepts a meeting.
+  const meetingParams = caseId ? { ...params, caseId } : params;
 
   function markDone() {
     // The sheet closes first, because iOS presents one modal at a time.
@@ -53,7 +55,10 @@ export function RequestActions({ request, onClose }: Props) {
       {meetingId && renderLink("calendar", t("requests.seeMeeting"), `/meetings/${meetingId}`)}
       {isOpen &&
         !meetingId &&
-        renderLink("calendar", t("requests.planMeeting"), { pathname: "/meetings/new", params })}
+        renderLink("calendar", t("requests.planMeeting"), {
+          pathname: "/meetings/new",
+          params: meetingParams,
+        })}
       {caseId && renderLink("folder-open", t("attention.seeCase"), `/cases/${caseId}`)}
       {isOpen &&
         !caseId &&

@@ -16,7 +16,7 @@ const EMPTY_VALUES = { reason: "", alreadyTried: "" };
 interface Props {
   senderRole: Exclude<Role, "counsellor">;
   studentId: string;
-  studentName: string | undefined;
+  studentName?: string;
 }
 
 export function RequestForm({ senderRole, studentId, studentName }: Props) {
@@ -24,6 +24,8 @@ export function RequestForm({ senderRole, studentId, studentName }: Props) {
   const { urgentHelp } = useMe().school;
   const id = useNewRecordId();
   const form = useSchemaForm(requestFormSchema, EMPTY_VALUES);
+  // A parent stays with the same child, so that a further request needs no student picker.
+  const listParams = senderRole === "parent" ? { studentId, name: studentName } : {};
   return (
     <FormScreen
       title={t(`requests.forms.${senderRole}.title`)}
@@ -34,7 +36,7 @@ export function RequestForm({ senderRole, studentId, studentName }: Props) {
       draftKey={`request:${studentId}`}
       submitLabel={t("requests.send")}
       successMessage={t("requests.sent")}
-      onSaved={() => router.dismissTo("/requests")}
+      onSaved={() => router.dismissTo({ pathname: "/requests", params: listParams })}
     >
       <Notice
         tone="warning"

@@ -1,10 +1,10 @@
 import type { BatchKind } from "@waymark/contract/batches";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Audience } from "../../hooks/useSend";
-import { StudentPicker } from "../students/StudentPicker";
+import { StudentResolver } from "../students/StudentResolver";
 
 export interface AudienceProps {
   audience: Audience;
@@ -20,18 +20,18 @@ interface Props {
 /** Reads a form's audience from the route, and asks for a student if the route names none. */
 export function AudienceResolver({ kind, children }: Props) {
   const { t } = useTranslation();
-  const { classId, studentId, caseId, name } = useLocalSearchParams<{
+  const { classId, caseId, name } = useLocalSearchParams<{
     classId?: string;
-    studentId?: string;
     caseId?: string;
     name?: string;
   }>();
+
   if (classId) return children({ audience: { classId }, name });
-  if (studentId) return children({ audience: { studentId, caseId }, name });
   return (
-    <StudentPicker
-      title={t(`family.kinds.${kind}.send`)}
-      onPick={(student) => router.setParams({ studentId: student.id, name: student.displayName })}
-    />
+    <StudentResolver title={t(`family.kinds.${kind}.send`)}>
+      {({ id, displayName }) =>
+        children({ audience: { studentId: id, caseId }, name: displayName })
+      }
+    </StudentResolver>
   );
 }
