@@ -44,6 +44,9 @@ test("a cold start opens cached screens while the server cannot be reached", asy
 
   await expect(app.getText("78%")).toBeVisible();
   await expect(app.getText(/^Offline\./)).toBeVisible();
+
+  await app.pressButton(/^Missed morning lessons/);
+  await expect(app.getText("Defne has missed the first lesson")).toBeVisible();
 });
 
 test("a screen with nothing cached says so, and loads when the connection returns", async ({

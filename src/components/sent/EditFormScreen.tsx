@@ -45,6 +45,7 @@ export function EditFormScreen<Content extends FieldValues>({
       })}
       submitLabel={t("common.save")}
       successMessage={t("family.changesSaved")}
+      version={version}
       draftKey={`${kind}:${record.id}`}
     >
       {isBatchEdit && (

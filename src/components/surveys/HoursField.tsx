@@ -8,9 +8,10 @@ import {
 } from "@waymark/contract/screen-time";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
 import { colors, sizes, spacing, tones, typography } from "../../theme";
+import { announceText } from "../../utils/announce";
 import { formatNumber } from "../../utils/format";
 import { AppText } from "../ui/AppText";
 import { Footnote } from "../ui/Footnote";
@@ -47,7 +48,7 @@ export function HoursField({ control, category }: Props) {
     const steppedHours = sumHours([parseHours(value) || 0, delta]);
     const hours = Math.min(Math.max(steppedHours, 0), MAX_DAILY_HOURS);
     onChange(formatNumber(hours));
-    AccessibilityInfo.announceForAccessibility(formatHours(hours));
+    announceText(formatHours(hours));
   }
 
   return (

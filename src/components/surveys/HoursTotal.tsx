@@ -9,10 +9,11 @@ import {
 import { useEffect } from "react";
 import { type Control, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { getLocale } from "../../i18n/i18n";
 import { spacing, tones } from "../../theme";
+import { announceText } from "../../utils/announce";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Footnote } from "../ui/Footnote";
@@ -31,7 +32,7 @@ export function HoursTotal({ control }: Props) {
   const { color, tint } = tones[errorMessage ? "danger" : "primary"];
 
   useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
+    if (errorMessage) announceText(errorMessage);
   }, [errorMessage]);
 
   return (

@@ -18,8 +18,11 @@ export function SurveyRow({ survey }: { survey: Survey }) {
   const pendingText = t(isParent ? "surveys.toAnswer" : "family.batches.waiting");
   return (
     <Row
-      title={joinDetails(t("surveys.screenTime"), isParent && getFirstName(survey.studentName))}
-      subtitle={capitaliseText(describeSurveyState(survey, school.today))}
+      title={t("surveys.screenTime")}
+      subtitle={joinDetails(
+        isParent && getFirstName(survey.studentName),
+        capitaliseText(describeSurveyState(survey, school.today)),
+      )}
       leading={<IconTile icon="phone-portrait-outline" tone={isOpen ? "primary" : "neutral"} />}
       pill={
         survey.answers.length > 0

@@ -18,6 +18,8 @@ export function TaskRow({ task }: { task: Task }) {
   const { t } = useTranslation();
   const { role, school } = useMe();
   const isStudent = role === "student";
+  // A student's done tasks have their own list, where a "Done" pill would add nothing.
+  const hasPill = !isStudent || task.status === "open";
   return (
     <Row
       title={task.title}
@@ -33,7 +35,7 @@ export function TaskRow({ task }: { task: Task }) {
           tone={task.status === "done" ? "success" : "primary"}
         />
       }
-      pill={buildTaskPill(task, school.today)}
+      pill={hasPill && buildTaskPill(task, school.today)}
       onPress={() => router.push(isStudent ? `/tasks/${task.id}` : `/sent/tasks/${task.id}`)}
     />
   );

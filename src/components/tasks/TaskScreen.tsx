@@ -40,6 +40,7 @@ function TaskProgressForm({ task }: { task: Task }) {
       buildRequest={(note) => ({ params, body: { ...note, status: "done" as const, version } })}
       submitLabel={t(isDone ? "tasks.saveNote" : "tasks.markDone")}
       successMessage={t(isDone ? "tasks.noteSaved" : "tasks.markedDone")}
+      version={version}
       draftKey={`task-note:${task.id}`}
     >
       {task.doneAt && (
