@@ -66,7 +66,7 @@ export function RowList<Item>({
       onEndReached={read.loadNextPage}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
-      windowSize={7}
+      windowSize={5}
     />
   );
 }

@@ -7,7 +7,6 @@ export const common = {
   add: "Add",
   edit: "Edit",
   delete: "Delete",
-  all: "All",
   yes: "Yes",
   no: "No",
   you: "You",

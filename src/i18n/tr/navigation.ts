@@ -18,7 +18,7 @@ export const navigation: typeof english = {
   },
   tabWithBadge: "{{title}}, {{badgeCount}} bekleyen",
   notFoundTitle: "Böyle bir sayfa yok.",
-  notFoundText: "Bağlantı eski olabilir. Devam etmek için geri dönün.",
+  notFoundText: "Bağlantı eski olabilir. Geri dönerek devam edilebilir.",
   crashTitle: "Bir sorun oluştu",
-  crashText: "Bu ekran gösterilemedi. Kaydettikleriniz güvende.",
+  crashText: "Bu ekran gösterilemedi. Kaydedilenler güvende.",
 };
