@@ -9,6 +9,7 @@ import { meetingSummarySchema } from "./meetings";
 import { planSummarySchema } from "./plans";
 
 export const WARNING_PERIOD_DAYS = 30;
+export const UPCOMING_MEETING_DAYS = 7;
 
 /** The first few items of a list, with the whole list's length. */
 function createPreviewSchema<Item extends z.ZodType>(item: Item) {
@@ -27,6 +28,8 @@ const todaySchema = z.object({
   guidance: z
     .object({
       meetings: z.array(meetingSummarySchema),
+      /** In the `UPCOMING_MEETING_DAYS` days after `date`, earliest first. */
+      upcomingMeetings: z.array(meetingSummarySchema),
       /** The counsellor's own cases that are not closed. */
       openCaseCount: z.int(),
       /** In those cases, for any assignee. */

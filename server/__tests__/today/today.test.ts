@@ -37,6 +37,17 @@ test("the meetings are those of the day in the school's time zone", async () => 
   expect((await readAs("counsellor")).guidance.meetings).toMatchObject([{ topic: "today" }]);
 });
 
+test("the upcoming meetings are those of the next seven days", async () => {
+  await createRecord("/meetings", { at: "2027-01-07T20:59:00Z", topic: "today" });
+  await createRecord("/meetings", { at: "2027-01-07T21:01:00Z", topic: "day 1" });
+  await createRecord("/meetings", { at: "2027-01-14T20:59:00Z", topic: "day 7" });
+  await createRecord("/meetings", { at: "2027-01-14T21:01:00Z", topic: "day 8" });
+
+  const { upcomingMeetings } = (await readAs("counsellor")).guidance;
+
+  expect(upcomingMeetings).toMatchObject([{ topic: "day 1" }, { topic: "day 7" }]);
+});
+
 test.each([
   ["counsellor", 2],
   ["teacher", 1],

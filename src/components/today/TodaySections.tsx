@@ -13,6 +13,7 @@ import { Row } from "../ui/Row";
 import { RowGroup } from "../ui/RowGroup";
 import { SectionHeader } from "../ui/SectionHeader";
 import { PreviewSection } from "./PreviewSection";
+import { UpcomingMeetings } from "./UpcomingMeetings";
 
 /** A counsellor's day starts with whom to see, and a teacher's with what they were asked to do. */
 export function TodaySections({ today }: { today: Today }) {
@@ -73,6 +74,7 @@ export function TodaySections({ today }: { today: Today }) {
       </RowGroup>
       {attentionSection}
       {ownWorkSections}
+      <UpcomingMeetings meetings={today.guidance.upcomingMeetings} />
       <ActionBanner
         icon="bar-chart-outline"
         title={t("overview.title")}

@@ -18,6 +18,7 @@ export const today = {
   unanswered: "Unanswered",
   dueForReview: "Due for review",
   noMeetings: "You have no meetings today.",
+  upcomingMeetings: "Upcoming meetings",
   actionItems: "Your action items",
   planReviews: "Plans to review",
   allCount: "All {{totalCount}}",

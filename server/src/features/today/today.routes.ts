@@ -1,5 +1,8 @@
-import { todayEndpoints } from "@waymark/contract/today";
+import { tz } from "@date-fns/tz";
+import { todayEndpoints, UPCOMING_MEETING_DAYS } from "@waymark/contract/today";
+import { addDays } from "date-fns/addDays";
 
+import { toZonedDate } from "../../clock";
 import type { Actor } from "../../db/scope";
 import { defineRoute } from "../../http/route";
 import { listOpenActionItems } from "../action-items/action-items.queries";
@@ -20,12 +23,20 @@ function buildPreview<Item>(items: Item[]) {
 }
 
 async function getGuidanceSummary(actor: Actor, now: Date) {
+  const { today, timeZone } = actor;
+  const lastDay = addDays(now, UPCOMING_MEETING_DAYS, { in: tz(timeZone) });
   const [meetings, caseloadCounts, unacknowledgedWarningCount] = await Promise.all([
-    listMeetingsBetween(actor, actor.today, actor.today),
+    listMeetingsBetween(actor, today, toZonedDate(lastDay, timeZone)),
     getCaseloadCounts(actor),
     countUnacknowledgedWarnings(actor, now),
   ]);
-  return { meetings, ...caseloadCounts, unacknowledgedWarningCount };
+  const isToday = ({ at }: { at: Date }) => toZonedDate(at, timeZone) === today;
+  return {
+    meetings: meetings.filter(isToday),
+    upcomingMeetings: meetings.filter((meeting) => !isToday(meeting)),
+    ...caseloadCounts,
+    unacknowledgedWarningCount,
+  };
 }
 
 export const todayRoutes = [
