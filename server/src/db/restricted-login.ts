@@ -67,6 +67,8 @@ export async function provisionRestrictedLogin(
   await client.query(`
     ${existingRole.rowCount ? "alter" : "create"} role ${role}
       login password ${escapeLiteral(hasher.deriveRolePassword(roleName))};
+    -- Requests read few rows of large, cached tables, so indexes beat scans and compilation.
+    alter role ${role} set random_page_cost = 1.1;
     alter role ${role} set jit = off;
     revoke all on database ${database} from public;
     grant connect on database ${database} to ${role};

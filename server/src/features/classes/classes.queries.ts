@@ -13,7 +13,10 @@ const classListQuery = db
     studentCount: count(users.id),
   })
   .from(classes)
-  .leftJoin(enrolments, eq(enrolments.classId, classes.id))
+  .leftJoin(
+    enrolments,
+    and(eq(enrolments.classId, classes.id), eq(enrolments.schoolId, classes.schoolId)),
+  )
   .leftJoin(
     users,
     and(

@@ -67,7 +67,7 @@ export async function listClassTotals(
     ),
     survey_totals as (
       select student_id, count(*) as survey_count, count(*) filter (
-        where exists (select from survey_answers where survey_id = surveys.id)
+        where surveys.id in (select survey_id from survey_answers where school_id = ${schoolId})
       ) as answered_count
       from surveys
       where school_id = ${schoolId} and open_to >= ${surveysFrom} and open_from <= ${today}

@@ -56,6 +56,7 @@ export async function listStudentsWithRisk(
       and(
         eq(studentProfiles.schoolId, actor.schoolId),
         eq(users.schoolId, actor.schoolId),
+        eq(users.role, "student"),
         eq(users.active, true),
         condition,
       ),

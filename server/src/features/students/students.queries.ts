@@ -20,6 +20,7 @@ const studentListQuery = db
     and(
       eq(studentProfiles.schoolId, sql.placeholder("schoolId")),
       eq(users.schoolId, sql.placeholder("schoolId")),
+      eq(users.role, "student"),
       eq(users.active, true),
     ),
   )

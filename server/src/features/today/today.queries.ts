@@ -12,7 +12,13 @@ import { listAlertPage } from "../alerts/alerts.queries";
 const acknowledgementsOfAlert = db
   .select({ alertId: alertRecipients.alertId })
   .from(alertRecipients)
-  .where(and(eq(alertRecipients.alertId, alerts.id), isNotNull(alertRecipients.acknowledgedAt)));
+  .where(
+    and(
+      eq(alertRecipients.alertId, alerts.id),
+      eq(alertRecipients.schoolId, alerts.schoolId),
+      isNotNull(alertRecipients.acknowledgedAt),
+    ),
+  );
 
 const isUnacknowledgedWarning = ({ schoolId }: Actor, now: Date) =>
   matchAll(
