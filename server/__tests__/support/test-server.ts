@@ -28,13 +28,17 @@ function createTestClock() {
   };
 }
 
+/** TRUNCATE would rewrite every table's and index's file, which takes longer than most tests. */
 async function deleteAllRows(pool) {
   const { rows } = await pool.query(
-    "select string_agg(quote_ident(tablename), ', ') as names from pg_tables where schemaname = 'public' and tablename <> 'installation'",
+    "select tablename from pg_tables where schemaname = 'public' and tablename <> 'installation'",
   );
-  await pool.query(
-    `truncate ${rows[0].names}; select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
-  );
+  // In one statement, foreign keys are checked only after every table is empty.
+  const deletes = rows.map(({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`);
+  await pool.query(`
+    delete from student_profiles;
+    with ${deletes.join(", ")} select;
+    select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
 }
 
 /**
