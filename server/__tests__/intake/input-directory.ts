@@ -2,7 +2,7 @@ import { mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import writeXlsxFile from "write-excel-file/node";
+import writeXlsxFile from "write-excel-file/universal";
 
 /** Returns a function that writes `{ name: content }` to a new directory. An array is lines. */
 export function setUpInputDirectories() {
@@ -23,4 +23,5 @@ export function setUpInputDirectories() {
   };
 }
 
-export const buildWorkbook = (rowsOrSheets) => writeXlsxFile(rowsOrSheets).toBuffer();
+export const buildWorkbook = async (rowsOrSheets) =>
+  Buffer.from(await writeXlsxFile(rowsOrSheets).toArrayBuffer());
