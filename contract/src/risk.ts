@@ -48,13 +48,17 @@ export function getRiskBand(index: number | null): RiskBand | null {
   return index <= BAND_MAXIMUMS.medium ? "medium" : "high";
 }
 
+/** Rounding removes binary floating-point error: 70.1 − 60.1 is a fall of exactly 10. */
+export function measureFall(before: number, after: number): number {
+  return Math.round((before - after) * 1e6) / 1e6;
+}
+
 function findFalls(current: RiskInputs, previous: RiskInputs): RiskFlag[] {
   return RISK_INPUT_NAMES.flatMap((input): RiskFlag[] => {
     const before = previous[input];
     const after = current[input];
     if (before === null || after === null) return [];
-    // Rounding removes binary floating-point error: 70.1 − 60.1 is a fall of exactly 10.
-    const fall = Math.round((before - after) * 1e6) / 1e6;
+    const fall = measureFall(before, after);
     return fall >= FALL_THRESHOLD ? [{ input, kind: "fell", value: fall }] : [];
   });
 }

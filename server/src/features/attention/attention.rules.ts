@@ -3,6 +3,7 @@ import {
   ATTENDANCE_CRITICAL,
   ATTENDANCE_TARGET,
   BAND_MAXIMUMS,
+  measureFall,
   type RiskFlag,
   type RiskInputName,
   type RiskSnapshot,
@@ -54,9 +55,6 @@ export function computePriority(reasons: Reason[], guidance: GuidanceStatus | nu
   const reasonWeight = reasons.reduce((sum, reason) => sum + REASON_WEIGHTS[reason.kind], 0);
   return reasonWeight + (guidance ? getMeetingGapWeight(guidance) : 0);
 }
-
-/** Rounded, so that 65.1 − 60.1 is exactly 5. */
-const measureFall = (before: number, after: number) => Number((before - after).toFixed(6));
 
 /** Whether a series, in which higher is better, fell from its best value or crossed a limit. */
 function hasDeclined([baseline = null, ...laterValues]: (number | null)[], limits: number[]) {

@@ -1,4 +1,3 @@
-import { listAllOccupations } from "@waymark/contract/careers";
 import type { Locale } from "@waymark/contract/locale";
 import type { CareersSectionData } from "@waymark/contract/profile-sections/careers";
 
@@ -10,11 +9,12 @@ export async function getCareersSection(
   studentId: string,
   locale: Locale,
 ): Promise<CareersSectionData> {
-  const careers = await listCareers(studentId, locale);
+  const { items, otherOccupations, basis, source } = await listCareers(studentId, locale);
+  const matches = items.map(({ studentId: _studentId, ...summary }) => summary);
   return {
-    topMatches: careers.items.slice(0, TOP_MATCH_COUNT),
-    savedMatches: listAllOccupations(careers).filter(({ saved }) => saved),
-    basis: careers.basis,
-    source: careers.source,
+    topMatches: matches.slice(0, TOP_MATCH_COUNT),
+    savedMatches: [...matches, ...otherOccupations].filter(({ saved }) => saved),
+    basis,
+    source,
   };
 }
