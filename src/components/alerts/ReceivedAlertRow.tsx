@@ -16,8 +16,8 @@ interface Props {
   hasChildName?: boolean;
 }
 
-function buildReceiptPill({ readAt, acknowledgedAt }: Alert): PillProps {
-  if (acknowledgedAt) return { text: i18n.t("alerts.acknowledged"), tone: "success" };
+function buildPendingPill({ readAt, acknowledgedAt }: Alert): PillProps | null {
+  if (acknowledgedAt) return null;
   return readAt
     ? { text: i18n.t("alerts.toAcknowledge"), tone: "warning" }
     : { text: i18n.t("alerts.new"), tone: "danger" };
@@ -33,9 +33,10 @@ export function ReceivedAlertRow({ alert, hasChildName }: Props) {
         hasChildName && getFirstName(alert.studentName),
         t(`alerts.kinds.${alert.kind}`),
         capitaliseText(formatRelativeDay(alert.createdAt)),
+        alert.acknowledgedAt && t("alerts.acknowledged"),
       )}
       leading={<IconTile {...ALERT_KIND_STYLES[alert.kind]} />}
-      pill={buildReceiptPill(alert)}
+      pill={buildPendingPill(alert)}
       onPress={() => router.push(`/alerts/${alert.id}`)}
     />
   );

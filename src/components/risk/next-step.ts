@@ -8,7 +8,7 @@ import {
 
 const SEL_PRACTICE_LIMIT = 50;
 
-export interface NextStep {
+interface NextStep {
   kind: "attendance" | "gradeAvg" | "recentFall" | "selAvg" | "talk" | "keepGoing";
   /** How far the index would fall if the input reached its target. Absent when unknown or zero. */
   indexGain?: number;
