@@ -1,6 +1,6 @@
 import { findSeatAt, isDeskBlocked, type Layout } from "@waymark/contract/seating-layout";
 import { type Desk, isSameDesk } from "@waymark/contract/seating-rules";
-import { useCallback, useRef, useState } from "react";
+import { startTransition, useCallback, useRef, useState } from "react";
 
 import { moveStudent } from "./layout-edits";
 import type { Drag, DragHandlers } from "./useDragGesture";
@@ -64,14 +64,16 @@ export function useSeatMoves(layout: Layout, onChange: (layout: Layout) => void)
       hasDragged.current = true;
       setDrag(changedDrag);
     }, []),
+    // A drop renders the whole editor. A transition splits that into short tasks.
     onDragEnd: useCallback(
-      ({ source, target }: Drag) => {
-        setDrag(undefined);
-        if (!target) return;
-        // A slow tap lasts long enough to start a drag.
-        if (isSameDesk(source, target)) handleTap({ desk: target, studentId: source.studentId });
-        else onChange(moveStudent(layout, source.studentId, target));
-      },
+      ({ source, target }: Drag) =>
+        startTransition(() => {
+          setDrag(undefined);
+          if (!target) return;
+          // A slow tap lasts long enough to start a drag.
+          if (isSameDesk(source, target)) handleTap({ desk: target, studentId: source.studentId });
+          else onChange(moveStudent(layout, source.studentId, target));
+        }),
       [handleTap, layout, onChange],
     ),
   };
