@@ -22,9 +22,9 @@ interface Props<Value> {
 export function ChipGroup<Value>({ label, options, value, onChange, children }: Props<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
-          key={String(option.value)}
+          key={index}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

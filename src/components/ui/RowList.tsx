@@ -66,7 +66,8 @@ export function RowList<Item>({
       onEndReached={read.loadNextPage}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
-      windowSize={5}
+      // Each keystroke of a search can replace every mounted row.
+      windowSize={searchText ? 3 : 5}
     />
   );
 }

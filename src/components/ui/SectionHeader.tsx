@@ -16,7 +16,7 @@ interface Props {
 
 export function SectionHeader({ title, detail, action }: Props) {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !action && styles.textOnly]}>
       <AppText
         role="heading"
         aria-label={title}
@@ -56,6 +56,8 @@ const styles = StyleSheet.create({
     marginTop: -8,
     marginBottom: -12,
   },
+  // Keeps wrapped text clear of the next card.
+  textOnly: { paddingVertical: spacing.medium },
   title: { letterSpacing: 0.4 },
   action: { alignItems: "flex-end" },
 });
