@@ -15,6 +15,7 @@ test.each([
   ["puts the start of a word first", "ali", ["Ali Demir", "Halil Demir"]],
   ["combines words from different keys", "10-b demir", ["Halil Demir"]],
   ["allows for a typo", "yilmas", ["Işıl Yılmaz"]],
+  ["corrects one word of several", "halil demr", ["Halil Demir"]],
   ["finds nothing for unrelated text", "zzz", []],
 ])("search %s", (_, searchText, expectedNames) => {
   expect(searchStudents(searchText).map(({ name }) => name)).toEqual(expectedNames);
