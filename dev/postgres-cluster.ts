@@ -15,8 +15,6 @@ const runProgram = promisify(execFile);
 
 const PASSWORD = "temporary-cluster-password";
 
-export type PostgresCluster = Awaited<ReturnType<typeof startPostgresCluster>>;
-
 /** Debian keeps the server's programs off PATH, and some systems have no `pg_config`. */
 export async function findPostgresProgram(name: string): Promise<string> {
   const pgConfig = await which("pg_config", { nothrow: true });

@@ -15,8 +15,6 @@ import { taskEndpoints } from "@waymark/contract/tasks";
 import { describeEndpoint, type RequestParts } from "./api-client";
 import { fillRequest, type SampleContext } from "./sample-values";
 
-export type RequestSampler = ReturnType<typeof createRequestSampler>;
-
 /**
  * Builds a valid request for any endpoint, about one student. It first creates, through the API,
  * the record that the path names, in the state that the endpoint needs.
