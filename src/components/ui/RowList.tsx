@@ -66,6 +66,10 @@ export function RowList<Item>({
       onEndReached={read.loadNextPage}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
+      // A batch renders without interruption, so batches are small and frequent.
+      initialNumToRender={12}
+      maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={16}
       // Each keystroke of a search can replace every mounted row.
       windowSize={searchText ? 3 : 5}
     />
