@@ -3,8 +3,10 @@ import type { AddressedAlert, Alert } from "@waymark/contract/alerts";
 import { useEffect } from "react";
 
 import { alertsApi } from "../api/alerts.api";
+import { meApi } from "../api/me.api";
 import { queryClient } from "../offline/query-client";
 import { addListFallback } from "./list-fallback";
+import { buildReadOptions } from "./read-options";
 import { useIsOnline } from "./useIsOnline";
 import { usePagedRead, useRead } from "./useRead";
 import { type Audience, useSend } from "./useSend";
@@ -37,7 +39,11 @@ export function useReadReceipt(alert: Alert | undefined): void {
   const isOnline = useIsOnline();
   const { mutate: markRead } = useMutation({
     mutationFn: (id: string) => alertsApi.markAlertRead({ params: { id } }),
-    onSuccess: () => queryClient.invalidateQueries(),
+    // The open alert looks the same once read, so only the tab's badge is fetched again now.
+    onSuccess: async () => {
+      await queryClient.invalidateQueries({ refetchType: "none" });
+      await queryClient.refetchQueries(buildReadOptions(meApi.getMe, {}));
+    },
   });
   const unreadId = alert?.readAt === null ? alert.id : undefined;
   useEffect(() => {
