@@ -71,7 +71,7 @@ export function RowList<Item>({
       maxToRenderPerBatch={4}
       updateCellsBatchingPeriod={16}
       // Each keystroke of a search can replace every mounted row.
-      windowSize={searchText ? 3 : 5}
+      windowSize={searchText ? 2 : 5}
     />
   );
 }
