@@ -21,8 +21,6 @@ module.exports = {
       preset: "jest-expo",
       roots: ["<rootDir>/__tests__", "<rootDir>/src"],
       testMatch: ["**/*.test.{ts,tsx}"],
-      // expo-font imports expo-asset, which npm installs under expo. Metro also looks there.
-      modulePaths: ["<rootDir>/node_modules/expo/node_modules"],
       resolver: "react-native-worklets/jest/resolver.js",
       transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
       // The charts' libraries also ship as ES modules.

@@ -24,16 +24,14 @@ async function seedUnacknowledgedWarnings({ ownerDb, getId, getTime }: DemoConte
   for (const { studentKey, parentKey, dayOffset, ...content } of UNACKNOWLEDGED_WARNINGS) {
     const student = { schoolId: getId("riverside"), studentId: getId(studentKey) };
     const alertId = randomUUID();
-    await ownerDb
-      .insert(alerts)
-      .values({
-        ...student,
-        ...content,
-        id: alertId,
-        fromId: getId("counsellor"),
-        kind: "warning",
-        createdAt: getTime(dayOffset),
-      });
+    await ownerDb.insert(alerts).values({
+      ...student,
+      ...content,
+      id: alertId,
+      fromId: getId("counsellor"),
+      kind: "warning",
+      createdAt: getTime(dayOffset),
+    });
     await ownerDb
       .insert(alertRecipients)
       .values({ ...student, alertId, parentId: getId(parentKey) });

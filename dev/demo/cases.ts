@@ -37,14 +37,12 @@ async function seedCase(context: DemoContext, story: CaseStory): Promise<void> {
     .insert(cases)
     .values({ ...studentColumns, id: caseId, ownerId, openedAt, statusChangedAt: openedAt });
   await insertEvent("opened", openedAt);
-  await ownerDb
-    .insert(meetings)
-    .values(
-      story.meetings.map((meeting) => ({
-        ...recordColumns,
-        ...buildMeetingFields(context, meeting),
-      })),
-    );
+  await ownerDb.insert(meetings).values(
+    story.meetings.map((meeting) => ({
+      ...recordColumns,
+      ...buildMeetingFields(context, meeting),
+    })),
+  );
   await ownerDb.insert(actionItems).values(
     story.actionItems.map(({ text, assignee, dueDay, doneDay }) => ({
       ...recordColumns,
