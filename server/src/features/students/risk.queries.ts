@@ -5,7 +5,7 @@ import { and, eq, type SQL, sql } from "drizzle-orm";
 import { classes, studentProfiles, users } from "../../db/schema/people";
 import { riskSnapshots, riskSummaries } from "../../db/schema/results";
 import { type Actor, db } from "../../db/scope";
-import { studentColumns } from "./students.queries";
+import { isCurrentStudentOf, studentColumns } from "./students.queries";
 
 // One JSON value is parsed natively, which is faster than decoding each field of each row.
 const riskHistoryQuery = db
@@ -52,15 +52,7 @@ export async function listStudentsWithRisk(
         eq(riskSummaries.schoolId, actor.schoolId),
       ),
     )
-    .where(
-      and(
-        eq(studentProfiles.schoolId, actor.schoolId),
-        eq(users.schoolId, actor.schoolId),
-        eq(users.role, "student"),
-        eq(users.active, true),
-        condition,
-      ),
-    );
+    .where(and(isCurrentStudentOf(actor.role, actor.schoolId), condition));
 
   return rows.map(({ id, displayName, className, classId, gradeLevel, recent }) => {
     const [current, previous] = recent ?? [];

@@ -1,4 +1,5 @@
-import { and, eq, sql } from "drizzle-orm";
+import type { Role } from "@waymark/contract/common";
+import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
 import { classes, studentProfiles, users } from "../../db/schema/people";
 import { type Actor, db } from "../../db/scope";
@@ -11,21 +12,36 @@ export const studentColumns = {
   className: classes.name,
 };
 
-const studentListQuery = db
-  .select(studentColumns)
-  .from(studentProfiles)
-  .innerJoin(users, eq(users.id, studentProfiles.userId))
-  .leftJoin(classes, eq(classes.id, studentProfiles.classId))
-  .where(
-    and(
-      eq(studentProfiles.schoolId, sql.placeholder("schoolId")),
-      eq(users.schoolId, sql.placeholder("schoolId")),
-      eq(users.role, "student"),
-      eq(users.active, true),
-    ),
-  )
-  .orderBy(users.displayName)
-  .prepare("student_list");
+/**
+ * The current students that a role sees. Row security would filter a whole school to the same
+ * rows, but starting from a family's or a teacher's few ids is much faster.
+ */
+export function isCurrentStudentOf(role: Role, schoolId: string | Placeholder) {
+  return and(
+    role === "counsellor"
+      ? and(eq(studentProfiles.schoolId, schoolId), eq(users.schoolId, schoolId))
+      : sql`${studentProfiles.userId} = any (array(select related_student_ids()))`,
+    eq(users.role, "student"),
+    eq(users.active, true),
+  );
+}
+
+const prepareStudentList = (role: Role) =>
+  db
+    .select(studentColumns)
+    .from(studentProfiles)
+    .innerJoin(users, eq(users.id, studentProfiles.userId))
+    .leftJoin(classes, eq(classes.id, studentProfiles.classId))
+    .where(isCurrentStudentOf(role, sql.placeholder("schoolId")))
+    .orderBy(users.displayName)
+    .prepare(`${role}_student_list`);
+
+const STUDENT_LIST_QUERIES = {
+  student: prepareStudentList("student"),
+  parent: prepareStudentList("parent"),
+  teacher: prepareStudentList("teacher"),
+  counsellor: prepareStudentList("counsellor"),
+};
 
 const studentQuery = db
   .select({
@@ -41,7 +57,7 @@ const studentQuery = db
   .prepare("student");
 
 export function listStudents(actor: Actor) {
-  return studentListQuery.execute({ schoolId: actor.schoolId });
+  return STUDENT_LIST_QUERIES[actor.role].execute({ schoolId: actor.schoolId });
 }
 
 /** Answers 403 unless the actor may see the student. */
