@@ -8,6 +8,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import type { DevicePorts } from "./device/ports";
 import { FONT_FILES } from "./fonts";
+import { usePrefetch } from "./hooks/usePrefetch";
 import { queryClient } from "./offline/query-client";
 import { routeContext } from "./routes";
 import { startApp } from "./session/start-app";
@@ -29,6 +30,7 @@ export function WaymarkApp({ ports, apiUrl }: Props) {
   const isReady = !isStarting && (areFontsLoaded || fontError !== null);
 
   useEffect(() => startApp(ports, apiUrl), [ports, apiUrl]);
+  usePrefetch();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

@@ -16,6 +16,7 @@ import { surveysApi } from "../api/surveys.api";
 import { tasksApi } from "../api/tasks.api";
 import { todayApi } from "../api/today.api";
 import { queryClient } from "../offline/query-client";
+import { useSessionStore } from "../store/session.store";
 import { buildPagedReadOptions, buildReadOptions } from "./read-options";
 
 const prefetchRead = <E extends Endpoint>(call: ApiCall<E>, request: RequestOf<E>) =>
@@ -55,8 +56,9 @@ const TAB_PREFETCHERS: Record<Role, (userId: string) => void> = {
 };
 
 /** Loads the role's tabs when a session opens, so that they work offline without a visit. */
-export function usePrefetch(role: Role, userId: string): void {
-  // The server writes some replies in the app's language.
-  const { language } = useTranslation().i18n;
-  useEffect(() => TAB_PREFETCHERS[role](userId), [role, userId, language]);
+export function usePrefetch(): void {
+  const session = useSessionStore((state) => state.session);
+  useEffect(() => {
+    if (session) TAB_PREFETCHERS[session.role](session.userId);
+  }, [session]);
 }

@@ -1,10 +1,8 @@
-import type { Session } from "@waymark/contract/auth";
 import { isStaffRole } from "@waymark/contract/common";
 import { Stack } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { MeContext, useMeRead } from "../../hooks/me.hooks";
-import { usePrefetch } from "../../hooks/usePrefetch";
 import { signOut } from "../../session/session";
 import { useSessionStore } from "../../store/session.store";
 import { BiometricOffer } from "../biometrics/BiometricOffer";
@@ -13,11 +11,9 @@ import { ReadFallback } from "../ui/ReadFallback";
 import { WelcomeFrame } from "../auth/WelcomeFrame";
 import { AppStack } from "./AppStack";
 
-function RoleStack({ session }: { session: Session }) {
+function RoleStack() {
   const { t } = useTranslation();
   const read = useMeRead();
-  usePrefetch(session.role, session.userId);
-
   const me = read.data;
   if (!me) {
     return (
@@ -52,5 +48,5 @@ function RoleStack({ session }: { session: Session }) {
 /** Unmounts every screen as soon as the session ends, before the navigator has moved on. */
 export function SignedInLayout() {
   const session = useSessionStore((state) => state.session);
-  return session && <RoleStack session={session} />;
+  return session && <RoleStack />;
 }
