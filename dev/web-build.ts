@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 import express from "express";
@@ -14,9 +15,11 @@ export const API_PATH = "/api";
 
 /** Bundles the dev entry for browser tests, screenshots and benchmarks. */
 export function exportWebBuild(): Promise<void> {
+  // On two cores Metro would start one worker, and minifying would take a third of its time.
+  const speedArguments = ["--no-minify", "--max-workers", String(availableParallelism())];
   return runExpo(
     DEV_CLIENT_DIRECTORY,
-    ["export", "--platform", "web", "--output-dir", WEB_BUILD_DIRECTORY],
+    ["export", "--platform", "web", "--output-dir", WEB_BUILD_DIRECTORY, ...speedArguments],
     { EXPO_PUBLIC_API_URL: API_PATH },
   );
 }
