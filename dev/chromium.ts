@@ -13,9 +13,13 @@ const DISABLED_FEATURES = [
   "PreloadTopChromeWebUI",
   "InitialWebUI",
   "MediaRouter",
-  "DialMediaRouteProvider",
+  "NetworkTimeServiceQuerying",
+  "PreconnectToSearch",
+  "AimEnabled",
+  "LensOverlay",
+  "SkipListAccountsWithoutGaiaCookies",
   "OptimizationHints",
-  "Translate",
+  "HttpsFirstBalancedModeAutoEnable",
   "HttpsUpgrades",
 ];
 
