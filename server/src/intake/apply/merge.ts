@@ -55,12 +55,13 @@ async function insertNewRows(client: ClientBase, rule: MergeRule): Promise<numbe
   const values = columns.map(
     ({ name, defaultValue }) => `coalesce(staged.${name}, ${defaultValue})`,
   );
-  // Inserting in key order stores each student's rows together, which speeds up reading them.
+  // This order stores each school's and each student's rows together, which speeds up reading them.
+  const orderColumns = [...valueColumns.filter((column) => column === "school_id"), ...keyColumns];
   const { rowCount } = await client.query(`
     insert into ${target} (${columns.map(({ name }) => name).join(", ")})
     select ${values.join(", ")} from ${source} as staged
     where not exists (select from ${target} as stored where ${buildKeyMatch(rule)})
-    order by ${keyColumns.map((column) => `staged.${column}`).join(", ")}`);
+    order by ${orderColumns.map((column) => `staged.${column}`).join(", ")}`);
   return rowCount ?? 0;
 }
 
