@@ -58,7 +58,9 @@ const TAB_PREFETCHERS: Record<Role, (userId: string) => void> = {
 /** Loads the role's tabs when a session opens, so that they work offline without a visit. */
 export function usePrefetch(): void {
   const session = useSessionStore((state) => state.session);
+  // Reads are cached per language, so a new language starts with none.
+  const { language } = useTranslation().i18n;
   useEffect(() => {
     if (session) TAB_PREFETCHERS[session.role](session.userId);
-  }, [session]);
+  }, [session, language]);
 }
