@@ -58,7 +58,7 @@ const TAB_PREFETCHERS: Record<Role, (userId: string) => void> = {
 /** Loads the role's tabs when a session opens, so that they work offline without a visit. */
 export function usePrefetch(): void {
   const session = useSessionStore((state) => state.session);
-  // Reads are cached per language, so a new language starts with none.
+  // The server writes some replies in the app's language.
   const { language } = useTranslation().i18n;
   useEffect(() => {
     if (session) TAB_PREFETCHERS[session.role](session.userId);
